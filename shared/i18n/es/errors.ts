@@ -1,0 +1,72 @@
+import type { errors as english } from '../en/errors';
+import type { Translation } from '../translation';
+
+export const errors: Translation<typeof english> = {
+  invalid_input: 'Revisa {{field}}: {{problem}}',
+  unauthenticated: 'Vuelve a iniciar sesión para continuar.',
+  not_a_member: 'No eres miembro de este club.',
+  not_found: 'No lo hemos encontrado.',
+  too_large: 'La solicitud es demasiado grande.',
+  idempotency_key_reused: 'Esa clave de reintento es de otra solicitud.',
+  rate_limited: 'Demasiados intentos. Espera unos minutos y vuelve a probar.',
+  server_error: 'Algo ha fallado por nuestra parte.',
+  unavailable: 'El servicio no está disponible ahora mismo.',
+
+  code_not_valid: 'Código no válido',
+  deletion_requested: 'Retira tu solicitud de eliminación para usar esta cuenta.',
+  join_code_not_valid: 'Ese código de acceso no es correcto.',
+  member_barred: 'Este club ha suspendido tu acceso. Pregunta en recepción.',
+  feature_off: 'Este club no lo ofrece.',
+  club_changed: 'El club acaba de cambiar sus pistas o precios. Revisa y vuelve a probar.',
+  still_upcoming: 'Podrás salir cuando no tengas nada pendiente en este club.',
+
+  slot_taken: 'Acaban de ocupar este horario',
+  unknown_court: 'Este club no tiene esa pista.',
+  unknown_coach: 'Este club no tiene ese entrenador.',
+  start_in_past: 'Esa hora ya ha pasado.',
+  too_far_ahead_one: 'Las reservas se abren con {{count}} día de antelación.',
+  too_far_ahead_other: 'Las reservas se abren con {{count}} días de antelación.',
+  start_off_grid: 'Se empieza en punto o a y media.',
+  duration_not_offered: 'Elige 30, 60 o 90 minutos.',
+  outside_hours: 'El club no está abierto durante todo ese tiempo.',
+  coach_unavailable: 'Este entrenador no da clase de ese deporte a esa hora.',
+  no_ball_machine: 'Esta pista no tiene lanzapelotas.',
+  too_many_holds: 'Puedes retener {{limit}} compras sin pagar a la vez. Paga o libera una primero.',
+  booking_limit_one: 'Este club permite {{count}} reserva próxima por jugador.',
+  booking_limit_other: 'Este club permite {{count}} reservas próximas por jugador.',
+  not_the_owner: 'Solo puede hacerlo quien reservó.',
+  booking_not_active: 'Esta reserva ya no está activa.',
+  already_started: 'El juego ya ha empezado.',
+  refund_changed: 'El reembolso ha cambiado. Revisa el nuevo importe.',
+  reschedule_too_late:
+    'Norma del club: las reservas se pueden cambiar hasta {{hours}} h antes del inicio.',
+  stale_version: 'Esta reserva acaba de cambiar. Revísala y vuelve a probar.',
+
+  guest_not_a_member: 'Tus amigos deben ser miembros de este club.',
+  booking_full: 'No caben más jugadores.',
+  cannot_split: 'Solo se divide una pista pagada con tarjeta o saldo, entre quienes caben en ella.',
+  share_paid: 'Un amigo ya ha pagado su parte, así que no se puede cambiar.',
+  no_share_due: 'No te queda ninguna parte por pagar.',
+  too_many_alerts: 'Puedes tener {{limit}} avisos a la vez. Elimina uno primero.',
+
+  hold_expired: 'Tu reserva provisional ha caducado. No se ha cobrado nada.',
+  card_not_accepted: 'Este club no acepta tarjetas en la app. El saldo se vende en recepción.',
+  receipt_not_valid: 'No hemos podido verificar ese pago con tarjeta.',
+  method_not_allowed: 'No se puede pagar de esta forma.',
+  not_enough_credit: 'No hay saldo suficiente.',
+  pack_not_valid: 'Ese bono no sirve para esta reserva.',
+  not_included: 'Tu membresía no lo incluye.',
+  payment_refunded:
+    'Ya no podíamos completar esta compra, así que te devolvemos todo a la tarjeta.',
+
+  already_subscribed: 'Ya tienes esta membresía.',
+  nothing_to_renew: 'Esta membresía no tiene ningún pago pendiente.',
+  plan_ended: 'Esta membresía ya no se puede renovar.',
+  out_of_stock_one: 'Solo queda {{count}}',
+  out_of_stock_other: 'Solo quedan {{count}}',
+
+  enrollment_closed: 'La inscripción está cerrada.',
+  already_enrolled: 'Ya tienes plaza o estás en la lista de espera.',
+  offer_not_open: 'Esta oferta ya no está disponible.',
+  enrollment_not_active: 'Ya no estás en este programa.',
+};
