@@ -1,0 +1,72 @@
+import { useBottomSheetInternal } from '@gorhom/bottom-sheet';
+import { clsx } from 'clsx';
+import { useState, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { fonts, useTheme } from '../constants/theme';
+
+export interface InputProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+}
+
+interface InputBoxProps extends InputProps {
+  invalid?: boolean;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+/** The outlined input inside `TextField` and `SearchField`. */
+export function InputBox({
+  invalid,
+  leading,
+  trailing,
+  style,
+  onFocus,
+  onBlur,
+  ...input
+}: InputBoxProps) {
+  const { tw, colors } = useTheme();
+  const [focused, setFocused] = useState(false);
+  // A sheet rises above the keyboard only for an input that has reported its focus.
+  const sheetKeyboard = useBottomSheetInternal(true)?.animatedKeyboardState;
+  return (
+    <View
+      style={tw.style(
+        clsx(
+          'flex-row items-center rounded-control bg-card',
+          focused ? 'border-2' : 'border p-px',
+          invalid ? 'border-danger' : focused ? 'border-primary' : 'border-outline',
+        ),
+      )}
+    >
+      {!!leading && <View style={tw`-mr-1 pl-3`}>{leading}</View>}
+      <TextInput
+        placeholderTextColor={colors.muted}
+        cursorColor={colors.primary}
+        maxFontSizeMultiplier={2}
+        onFocus={(event) => {
+          setFocused(true);
+          sheetKeyboard?.set({ ...sheetKeyboard.get(), target: event.nativeEvent.target });
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+        style={[
+          tw.style(clsx('min-w-0 flex-1 p-3', input.multiline ? 'min-h-20' : 'min-h-12')),
+          {
+            fontFamily: fonts.regular,
+            fontSize: 16,
+            color: colors.text,
+            outlineStyle: 'solid',
+            outlineWidth: 0,
+          },
+          input.multiline && { verticalAlign: 'top' },
+          style,
+        ]}
+        {...input}
+      />
+      {trailing}
+    </View>
+  );
+}

@@ -1,0 +1,2 @@
+export { errors } from '@splitstep/shared/i18n/en/errors';
+export { common } from './common';

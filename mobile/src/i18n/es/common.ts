@@ -1,0 +1,32 @@
+import type { Translation } from '@splitstep/shared/i18n/translation';
+import type { common as english } from '../en/common';
+
+export const common: Translation<typeof english> = {
+  appName: 'Splitstep',
+  add: 'Añadir',
+  back: 'Atrás',
+  cancel: 'Cancelar',
+  clearSearch: 'Borrar la búsqueda',
+  close: 'Cerrar',
+  continue: 'Continuar',
+  dismiss: 'Descartar',
+  done: 'Listo',
+  loading: 'Cargando',
+  notNow: 'Ahora no',
+  remove: 'Quitar',
+  retry: 'Reintentar',
+  save: 'Guardar',
+  seeAll: 'Ver todo',
+  showMore: 'Ver más',
+  decrease: 'Reducir {{name}}',
+  increase: 'Aumentar {{name}}',
+  loadFailed: 'No se pudo cargar',
+  crashTitle: 'Algo salió mal',
+  crashMessage: 'Esta pantalla tuvo un problema. Tus reservas y tu saldo están a salvo.',
+  today: 'Hoy',
+  tomorrow: 'Mañana',
+  yesterday: 'Ayer',
+  duration: { days: '{{value}} d', hours: '{{value}} h', minutes: '{{value}} min' },
+  sports: { padel: 'Pádel', pickleball: 'Pickleball', tennis: 'Tenis' },
+  bookingTypes: { court: 'Pista', lesson: 'Clase', ballMachine: 'Lanzapelotas' },
+};
