@@ -1,2 +1,3 @@
 export { errors } from '@splitstep/shared/i18n/en/errors';
 export { common } from './common';
+export { status } from './status';

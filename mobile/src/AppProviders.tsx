@@ -1,0 +1,68 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { queryClient } from './api/queryClient';
+import { SheetHost } from './components/SheetHost';
+import { ToastHost } from './components/ToastHost';
+import { fontFiles } from './constants/fontFiles';
+import { useAccountSync } from './hooks/account';
+import { ActiveClubContext, useMyClubs } from './hooks/clubs';
+import { useLanguageSync } from './hooks/format';
+import { useLiveChannel } from './hooks/live';
+import { usePrefetchClubs } from './hooks/prefetch';
+import { ServicesContext } from './hooks/services';
+import { useStartUp } from './hooks/startUp';
+import type { Services } from './ports/services';
+import { switchClub, useSession } from './stores/session';
+
+function ActiveClub({ children }: { children: ReactNode }) {
+  const { user, activeClubId } = useSession();
+  const { data: clubs = [] } = useMyClubs();
+  const club = user ? (clubs.find(({ id }) => id === activeClubId) ?? clubs[0]) : undefined;
+
+  // Pinned, so that joining a club that sorts earlier does not move the player there.
+  useEffect(() => {
+    if (club && !activeClubId) switchClub(club.id);
+  }, [club, activeClubId]);
+
+  return <ActiveClubContext value={club}>{children}</ActiveClubContext>;
+}
+
+/** What runs for as long as the app does, whichever screen is open. */
+function BackgroundWork() {
+  useAccountSync();
+  useLanguageSync();
+  useLiveChannel();
+  usePrefetchClubs();
+  return null;
+}
+
+/** Everything that the routes stand on. The splash screen stays up until it is ready. */
+export function AppProviders({ services, children }: { services: Services; children: ReactNode }) {
+  const [hasFonts, fontError] = useFonts(fontFiles);
+  const isReady = useStartUp(services) && (hasFonts || fontError !== null);
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <ServicesContext value={services}>
+      <QueryClientProvider client={queryClient}>
+        <ActiveClub>
+          <GestureHandlerRootView>
+            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+              <SheetHost>{children}</SheetHost>
+              <ToastHost />
+              <BackgroundWork />
+            </SafeAreaProvider>
+          </GestureHandlerRootView>
+        </ActiveClub>
+      </QueryClientProvider>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,7 @@
+import { useQuery } from '@tanstack/react-query';
+import { useClub } from './clubs';
+import { clubQuery } from './reads';
+
+export const walletQuery = (clubId: string) => clubQuery(clubId, 'wallet', 'getWallet', {});
+
+export const useWallet = () => useQuery(walletQuery(useClub().id));

@@ -1,0 +1,10 @@
+export const status = {
+  offline: 'Offline',
+  offlineSince: 'Offline — last updated {{time}}',
+  offlineSinceDay: 'Offline — last updated {{time}}, {{date}}',
+  reconnecting: 'Reconnecting…',
+  offlineTitle: "You're offline",
+  offlineMessage: "This will load as soon as you're back online.",
+  unreachable: "Can't reach the server. Check your connection.",
+  unexpected: "That didn't work. Try again.",
+};

@@ -1,0 +1,14 @@
+export interface PushMessage {
+  data: Record<string, unknown>;
+  /** True when the player tapped it, false when it arrived with the app open. */
+  opened: boolean;
+}
+
+export interface PushService {
+  /** Resolves to whether notifications are allowed. */
+  requestPermission(): Promise<boolean>;
+  /** Null while notifications are not allowed. */
+  getDeviceToken(): Promise<string | null>;
+  /** Returns a function that stops listening. */
+  onMessage(handler: (message: PushMessage) => void): () => void;
+}
