@@ -1,3 +1,7 @@
 export { errors } from '@splitstep/shared/i18n/en/errors';
 export { common } from './common';
 export { status } from './status';
+export { shell } from './shell';
+export { signIn } from './signIn';
+export { clubs } from './clubs';
+export { me } from './me';

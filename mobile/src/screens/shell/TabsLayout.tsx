@@ -1,0 +1,18 @@
+import { Tabs } from 'expo-router/js-tabs';
+import { useClub } from '../../hooks/clubs';
+import { TabBar } from './TabBar';
+import { TabHeader } from './TabHeader';
+import { tabs } from './tabs';
+
+export function TabsLayout() {
+  const { features } = useClub();
+  return (
+    <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ header: () => <TabHeader /> }}>
+      {tabs.map(({ name, feature }) => (
+        <Tabs.Protected key={name} guard={!feature || features[feature]}>
+          <Tabs.Screen name={name} />
+        </Tabs.Protected>
+      ))}
+    </Tabs>
+  );
+}
