@@ -1,0 +1,48 @@
+-- A confirmed booking reads as completed once it has ended.
+create type booking_status as enum ('pending', 'confirmed', 'cancelled');
+create type guest_status as enum ('invited', 'accepted', 'declined');
+create type game_level as enum ('any', 'beginner', 'intermediate', 'advanced');
+
+create table bookings (
+  id uuid primary key,
+  club_id uuid not null,
+  owner_id uuid not null,
+  type booking_type not null,
+  court_id uuid not null,
+  coach_id uuid check ((coach_id is not null) = (type = 'lesson')),
+  starts_at timestamptz not null,
+  ends_at timestamptz not null check (ends_at > starts_at),
+  status booking_status not null default 'pending',
+  price integer not null check (price >= 0),
+  -- The payment that confirmed it. A hold that was never paid has none.
+  payment_id uuid check (status <> 'confirmed' or payment_id is not null),
+  paid_with payment_method,
+  terms jsonb not null,
+  version integer not null default 1,
+  -- When its next reminder is due, if one is.
+  remind_at timestamptz,
+  split_ways integer check (split_ways >= 2),
+  game_level game_level,
+  game_note text,
+  created_at timestamptz not null,
+  unique (club_id, id),
+  foreign key (club_id, owner_id) references club_memberships,
+  foreign key (club_id, court_id) references courts (club_id, id),
+  foreign key (club_id, coach_id) references coaches (club_id, id),
+  foreign key (club_id, payment_id) references payments (club_id, id)
+);
+create index on bookings (owner_id, club_id, ends_at);
+create index on bookings (club_id, ends_at);
+create index on bookings (remind_at) where remind_at is not null;
+
+create table booking_guests (
+  seq bigint not null generated always as identity,
+  club_id uuid not null,
+  booking_id uuid not null,
+  user_id uuid not null,
+  status guest_status not null,
+  primary key (booking_id, user_id),
+  foreign key (club_id, booking_id) references bookings (club_id, id),
+  foreign key (club_id, user_id) references club_memberships
+);
+create index on booking_guests (user_id, club_id);
