@@ -12,7 +12,6 @@ export const errorStatus = {
 
   code_not_valid: 400,
   deletion_requested: 403,
-  join_code_not_valid: 403,
   member_barred: 403,
   feature_off: 403,
   club_changed: 409,
@@ -45,6 +44,7 @@ export const errorStatus = {
   too_many_alerts: 409,
 
   hold_expired: 409,
+  already_paid: 409,
   card_not_accepted: 422,
   receipt_not_valid: 422,
   method_not_allowed: 422,

@@ -12,7 +12,6 @@ export const errors = {
 
   code_not_valid: 'Code not valid',
   deletion_requested: 'Withdraw your deletion request to use this account.',
-  join_code_not_valid: "That join code isn't right.",
   member_barred: 'This club has paused your access. Ask at its desk.',
   feature_off: "This club doesn't offer that.",
   club_changed: 'The club has just changed its courts or prices. Check and try again.',
@@ -48,6 +47,7 @@ export const errors = {
   too_many_alerts: 'You can keep {{limit}} alerts at once. Remove one first.',
 
   hold_expired: 'Your hold has run out. Nothing was charged.',
+  already_paid: 'This is already paid.',
   card_not_accepted: "This club doesn't take cards in the app. Credit is sold at the desk.",
   receipt_not_valid: "We couldn't verify that card payment.",
   method_not_allowed: "That can't be paid this way.",

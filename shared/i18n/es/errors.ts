@@ -14,7 +14,6 @@ export const errors: Translation<typeof english> = {
 
   code_not_valid: 'Código no válido',
   deletion_requested: 'Retira tu solicitud de eliminación para usar esta cuenta.',
-  join_code_not_valid: 'Ese código de acceso no es correcto.',
   member_barred: 'Este club ha suspendido tu acceso. Pregunta en recepción.',
   feature_off: 'Este club no lo ofrece.',
   club_changed: 'El club acaba de cambiar sus pistas o precios. Revisa y vuelve a probar.',
@@ -50,6 +49,7 @@ export const errors: Translation<typeof english> = {
   too_many_alerts: 'Puedes tener {{limit}} avisos a la vez. Elimina uno primero.',
 
   hold_expired: 'Tu reserva provisional ha caducado. No se ha cobrado nada.',
+  already_paid: 'Esto ya está pagado.',
   card_not_accepted: 'Este club no acepta tarjetas en la app. El saldo se vende en recepción.',
   receipt_not_valid: 'No hemos podido verificar ese pago con tarjeta.',
   method_not_allowed: 'No se puede pagar de esta forma.',

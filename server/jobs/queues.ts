@@ -1,0 +1,38 @@
+import { atPresent, type ServerContext } from '../services/core/context';
+import type { Jobs } from '../services/core/jobs';
+import { sendCardRefund } from '../services/payments/refunds';
+
+type Workers = { [Name in keyof Jobs]: (ctx: ServerContext, job: Jobs[Name]) => Promise<void> };
+
+const workers: Workers = {
+  mail: (ctx, mail) => ctx.mailer.send(mail),
+  cardRefund: sendCardRefund,
+};
+
+export const queueNames = Object.keys(workers) as (keyof Jobs)[];
+
+const BATCH_SIZE = 10;
+
+/**
+ * Runs one batch of due jobs, and tells whether there was one. pg-boss's own workers fail a whole
+ * batch for one job, and end the process if the database drops while they report on it.
+ */
+export async function runJobs<Name extends keyof Jobs>(
+  ctx: ServerContext,
+  name: Name,
+): Promise<boolean> {
+  const jobs = await ctx.queue.fetch<Jobs[Name]>(name, { batchSize: BATCH_SIZE });
+  await Promise.all(
+    jobs.map(async ({ id, data }) => {
+      try {
+        await workers[name](atPresent(ctx), data);
+        // Deleted and not archived, since a mail job holds an address.
+        await ctx.queue.deleteJob(name, id);
+      } catch (err) {
+        ctx.log.warn({ err, queue: name, job: id }, 'job failed');
+        await ctx.queue.fail(name, id);
+      }
+    }),
+  );
+  return jobs.length > 0;
+}

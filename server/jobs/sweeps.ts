@@ -1,0 +1,32 @@
+import { endIdleSessions } from '../services/accounts/sessions';
+import { forgetOldCodes } from '../services/accounts/signIn';
+import { forgetOldAttempts } from '../services/accounts/signInLimits';
+import { forgetPastClaims } from '../services/claims/claims';
+import { atPresent, type ServerContext } from '../services/core/context';
+import { forgetOldReplies } from '../services/core/idempotency';
+import { sweepEach } from '../services/core/sweep';
+import { releaseLapsedCheckouts } from '../services/settlement/release';
+
+type Sweep = (ctx: ServerContext) => Promise<void>;
+
+/** Deadlines that a player is waiting on. */
+const deadlines: Sweep[] = [
+  // First, so that what comes after sees what these have freed.
+  releaseLapsedCheckouts,
+];
+
+const housekeeping: Sweep[] = [
+  forgetOldCodes,
+  forgetOldAttempts,
+  forgetOldReplies,
+  forgetPastClaims,
+  endIdleSessions,
+];
+
+const run =
+  (sweeps: Sweep[]): Sweep =>
+  (ctx) =>
+    sweepEach(ctx, sweeps, (sweep) => sweep(atPresent(ctx)));
+
+export const sweepDeadlines = run(deadlines);
+export const tidyUp = run(housekeeping);

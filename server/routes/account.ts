@@ -1,0 +1,12 @@
+import { getMe, updateMe } from '../services/accounts/profile';
+import { refreshTokens, signOut } from '../services/accounts/sessions';
+import { requestCode, verifyCode } from '../services/accounts/signIn';
+
+export const accountHandlers = {
+  requestCode,
+  verifyCode,
+  refreshTokens,
+  signOut,
+  getMe,
+  updateMe,
+};

@@ -1,0 +1,14 @@
+import { accountHandlers } from './account';
+import { checkoutHandlers } from './checkouts';
+import { clubHandlers } from './clubs';
+import type { Handlers } from './handler';
+import { getHealth } from './health';
+import { walletHandlers } from './wallet';
+
+export const handlers: Partial<Handlers> = {
+  getHealth,
+  ...accountHandlers,
+  ...clubHandlers,
+  ...checkoutHandlers,
+  ...walletHandlers,
+};

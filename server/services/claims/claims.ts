@@ -1,0 +1,126 @@
+import { sql, type Expression, type SqlBool } from 'kysely';
+import { refuse } from '@splitstep/shared/api/errors';
+import type { ClaimKind } from '@splitstep/shared/api/types';
+import { addHours, type Instant, type TimeRange } from '@splitstep/shared/utils/instant';
+import { isAnyOf } from '../../database/expressions';
+import type { ClubContext, Context } from '../core/context';
+import { tellGrids } from '../core/signals';
+import type { Tx } from '../core/transaction';
+
+export interface ResourceTime extends TimeRange {
+  resourceIds: string[];
+}
+
+export interface Claim extends ResourceTime {
+  holderId: string;
+  kind: ClaimKind;
+  /** Until when the time is held. Null takes it for good. */
+  expiresAt: Instant | null;
+}
+
+// Long enough for yesterday's grid in any zone.
+const KEPT_HOURS = 48;
+
+const touching = ({ resourceIds, start, end }: ResourceTime) =>
+  sql<SqlBool>`resource_id = any(${resourceIds})
+    and tstzrange(starts_at, ends_at) && tstzrange(${start}, ${end})`;
+
+/** The claims in force on that time. A lapsed hold is not one, swept or not. */
+export function listClaims({ db, now }: Context, time: ResourceTime) {
+  return db
+    .selectFrom('claims')
+    .select(['resourceId', 'holderId', 'kind', 'startsAt as start', 'endsAt as end'])
+    .where(touching(time))
+    .where(sql<SqlBool>`(expires_at is null or expires_at > ${now})`)
+    .execute();
+}
+
+/** A look without a lock, before the transaction: the losers of a rush leave here. */
+export async function assertLooksFree(
+  ctx: Context,
+  time: ResourceTime,
+  holderId?: string,
+): Promise<void> {
+  const claims = await listClaims(ctx, time);
+  if (claims.some((claim) => claim.holderId !== holderId)) refuse('slot_taken');
+}
+
+/** Racing inserts would deadlock on the exclusion constraint, so claimants queue here. */
+export async function lockResources(tx: Tx, resourceIds: string[]): Promise<void> {
+  await tx.db
+    .selectFrom('resources')
+    .select('id')
+    .where(isAnyOf('id', resourceIds))
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+}
+
+async function removeClaims(tx: Tx<ClubContext>, which: Expression<SqlBool>): Promise<void> {
+  const columns = ['resourceId', 'holderId', 'kind', 'startsAt as start', 'endsAt as end'] as const;
+  const removed = await tx.db.deleteFrom('claims').where(which).returning(columns).execute();
+  if (removed.length === 0) return;
+  // A holder may have overlapped itself, so grids are told again of what it keeps.
+  const kept = await tx.db
+    .selectFrom('claims')
+    .select(columns)
+    .where(
+      isAnyOf(
+        'holderId',
+        removed.map((claim) => claim.holderId),
+      ),
+    )
+    .forShare()
+    .execute();
+  const changes = [...removed.map((claim) => ({ ...claim, kind: null })), ...kept];
+  for (const { resourceId, start, end, kind } of changes) {
+    tellGrids(tx, tx.club.id, { resourceIds: [resourceId], start, end, kind });
+  }
+}
+
+/** Takes all of the resources for that time, or refuses with `slot_taken`. */
+export async function claimTime(tx: Tx<ClubContext>, claim: Claim): Promise<void> {
+  const { resourceIds, holderId, kind, start, end, expiresAt } = claim;
+  await lockResources(tx, resourceIds);
+  // A lapsed hold goes whole, so that a late payment cannot keep a part of it.
+  await removeClaims(
+    tx,
+    sql`expires_at <= ${tx.now} and holder_id in
+      (select holder_id from claims where expires_at <= ${tx.now} and ${touching(claim)})`,
+  );
+  const { rows } = await sql<{ revision: string }>`
+    insert into claims (club_id, resource_id, holder_id, kind, starts_at, ends_at, expires_at)
+    select ${tx.club.id}, unnest(${resourceIds}::uuid[]), ${holderId}, ${kind}, ${start}, ${end}, ${expiresAt}
+    on conflict do nothing
+    returning (select revision from clubs where id = claims.club_id)`.execute(tx.db);
+  if (rows.length < resourceIds.length) refuse('slot_taken');
+  // The caller judged hours and price by a setup that was replaced while it waited for the lock.
+  if (rows[0]?.revision !== tx.club.revision) refuse('club_changed');
+  tellGrids(tx, tx.club.id, { resourceIds, start, end, kind });
+}
+
+/** Turns the holder's held time into a firm claim, unless someone has taken it since it lapsed. */
+export async function keepHeldTime(tx: Tx, holderId: string): Promise<void> {
+  const { numUpdatedRows } = await tx.db
+    .updateTable('claims')
+    .set({ expiresAt: null })
+    .where('holderId', '=', holderId)
+    .where('expiresAt', '>', tx.now)
+    .executeTakeFirst();
+  if (numUpdatedRows === 0n) refuse('hold_expired');
+}
+
+const parts = { all: sql`true`, held: sql`expires_at is not null`, firm: sql`expires_at is null` };
+
+export function releaseTime(
+  tx: Tx<ClubContext>,
+  holderId: string,
+  part: keyof typeof parts,
+): Promise<void> {
+  return removeClaims(tx, sql`holder_id = ${holderId} and ${parts[part]}`);
+}
+
+/** Keeps the table the size of the booking window, however old the club. */
+export async function forgetPastClaims({ db, now }: Context): Promise<void> {
+  await db.deleteFrom('claims').where('endsAt', '<', addHours(now, -KEPT_HOURS)).execute();
+}

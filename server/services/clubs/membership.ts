@@ -1,0 +1,51 @@
+import { sql } from 'kysely';
+import { refuse } from '@splitstep/shared/api/errors';
+import type { Input, Reply } from '@splitstep/shared/api/types';
+import type { PlayerContext, UserContext } from '../core/context';
+import { tellPlayers } from '../core/signals';
+import { transact, type Tx } from '../core/transaction';
+import { clubAtRevision, describeClub } from './setup';
+
+export function joinClub(
+  ctx: UserContext,
+  { clubId, joinCode = '' }: Input<'joinClub'>,
+): Promise<Reply<'joinClub'>> {
+  return transact(ctx, async (tx) => {
+    const found = await tx.db
+      .selectFrom('clubs')
+      .select(['listed', 'revision', sql<boolean>`join_code = upper(${joinCode})`.as('hasCode')])
+      .where('id', '=', clubId)
+      .executeTakeFirst();
+    // Without its code, an unlisted club is not even known to exist.
+    if (!found || (!found.listed && !found.hasCode)) refuse('not_found');
+
+    const membership = await tx.db
+      .insertInto('clubMemberships')
+      .values({ clubId, userId: tx.userId, joinedAt: tx.now })
+      .onConflict((conflict) =>
+        conflict
+          .columns(['clubId', 'userId'])
+          .doUpdateSet({ status: 'active' })
+          .where('clubMemberships.barred', '=', false),
+      )
+      .returning(['id', 'userId', 'clubId', 'status', 'joinedAt'])
+      .executeTakeFirst();
+    if (!membership) refuse('member_barred');
+
+    tellPlayers(tx, clubId, [tx.userId], 'club');
+    const club = await clubAtRevision(tx, clubId, found.revision);
+    return { club: describeClub({ ...tx, club }), membership };
+  });
+}
+
+/** Makes one member's purchases take turns, with each other and with leaving the club. */
+export async function lockMember(tx: Tx<PlayerContext>): Promise<void> {
+  const member = await tx.db
+    .selectFrom('clubMemberships')
+    .select('status')
+    .where('clubId', '=', tx.club.id)
+    .where('userId', '=', tx.userId)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  if (member?.status !== 'active') refuse('not_a_member');
+}

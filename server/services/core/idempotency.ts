@@ -1,0 +1,46 @@
+import { refuse } from '@splitstep/shared/api/errors';
+import { addHours } from '@splitstep/shared/utils/instant';
+import type { Context, UserContext } from './context';
+import { transact, type Tx } from './transaction';
+
+const KEPT_HOURS = 24;
+
+/**
+ * The transaction of a keyed endpoint, whose result is the reply. The reply is stored with the
+ * work, so a repeat fails on the key, if not before, and is rolled back.
+ */
+export function transactOnce<C extends UserContext, Reply>(
+  ctx: C,
+  work: (tx: Tx<C>) => Promise<Reply>,
+): Promise<Reply> {
+  return transact(ctx, async (tx) => {
+    const reply = await work(tx);
+    if (tx.retry) {
+      await tx.db
+        .insertInto('storedReplies')
+        .values({ ...tx.retry, userId: tx.userId, reply: JSON.stringify(reply), createdAt: tx.now })
+        .execute();
+    }
+    return reply;
+  });
+}
+
+/** Asked only after a keyed request has failed, which spares first attempts the look-up. */
+export async function findStoredReply({ db, userId, retry }: UserContext): Promise<unknown> {
+  if (!retry) return undefined;
+  const stored = await db
+    .selectFrom('storedReplies')
+    .select(['fingerprint', 'reply'])
+    .where('userId', '=', userId)
+    .where('key', '=', retry.key)
+    .executeTakeFirst();
+  if (stored && stored.fingerprint !== retry.fingerprint) refuse('idempotency_key_reused');
+  return stored?.reply;
+}
+
+export async function forgetOldReplies({ db, now }: Context): Promise<void> {
+  await db
+    .deleteFrom('storedReplies')
+    .where('createdAt', '<', addHours(now, -KEPT_HOURS))
+    .execute();
+}

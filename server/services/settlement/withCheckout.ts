@@ -1,0 +1,22 @@
+import type { ClubContext, PlayerContext } from '../core/context';
+import { lockSubject, transact, type Tx } from '../core/transaction';
+import { refuse } from '@splitstep/shared/api/errors';
+import { selectCheckouts, type StoredCheckout } from '../payments/checkouts';
+
+export async function findOwnCheckout(ctx: PlayerContext, id: string): Promise<StoredCheckout> {
+  const checkout = await selectCheckouts(ctx).where('id', '=', id).executeTakeFirst();
+  const isOwn = checkout?.userId === ctx.userId && checkout.clubId === ctx.club.id;
+  return isOwn ? checkout : refuse('not_found');
+}
+
+/** Runs `work` as the buyer, on the checkout as it stands once its subject is locked. */
+export function withCheckout<Result>(
+  ctx: ClubContext,
+  { id, subjectId, userId }: StoredCheckout,
+  work: (tx: Tx<PlayerContext>, checkout: StoredCheckout) => Promise<Result>,
+): Promise<Result> {
+  return transact({ ...ctx, userId }, async (tx) => {
+    await lockSubject(tx, subjectId);
+    return work(tx, await findOwnCheckout(tx, id));
+  });
+}
