@@ -9,6 +9,7 @@ import { SheetHost } from './components/SheetHost';
 import { ToastHost } from './components/ToastHost';
 import { fontFiles } from './constants/fontFiles';
 import { useAccountSync } from './hooks/account';
+import { useReceiptRecovery } from './hooks/checkout';
 import { ActiveClubContext, useMyClubs } from './hooks/clubs';
 import { useLanguageSync } from './hooks/format';
 import { useLiveChannel } from './hooks/live';
@@ -37,6 +38,7 @@ function BackgroundWork() {
   useLanguageSync();
   useLiveChannel();
   usePrefetchClubs();
+  useReceiptRecovery();
   return null;
 }
 

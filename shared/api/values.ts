@@ -17,6 +17,7 @@ export const MAX_SEARCH_LENGTH = 80;
 export const MAX_GAME_NOTE_LENGTH = 140;
 export const MAX_ORDER_LINES = 30;
 export const MAX_LINE_QUANTITY = 99;
+export const MAX_RESTORED_RECEIPTS = 20;
 /** In minor units; fits PostgreSQL's integer. */
 export const MAX_AMOUNT = 1_000_000_000;
 

@@ -35,7 +35,7 @@ function retryFailedReads() {
 }
 
 /** The start of a key for what belongs to the player across clubs. */
-export const myKey = (subject: 'profile' | 'clubs' | 'notifications' | 'settings') =>
+export const myKey = (subject: 'profile' | 'clubs' | 'notifications' | 'settings' | 'receipts') =>
   ['me', subject] as const;
 
 /** Refetches what is on screen under `queryKey`, and the rest when it is next shown. */

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_RESTORED_RECEIPTS } from '../values';
 import { amount, bookingType, id, instant, line, listOf, nothing } from './common';
 
 export const paymentMethod = z.enum(['card', 'credit', 'pack', 'membership']);
@@ -91,7 +92,7 @@ export const checkoutEndpoints = {
   releaseCheckout: { input: nothing, output: checkoutReply },
   /** Lists a payment for each of the player's receipts that the server had not seen. */
   restoreReceipts: {
-    input: z.object({ receipts: z.array(receipt).max(20) }),
+    input: z.object({ receipts: z.array(receipt).max(MAX_RESTORED_RECEIPTS) }),
     output: listOf(payment),
   },
 };
