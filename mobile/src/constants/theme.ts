@@ -104,8 +104,8 @@ function createTheme(colors: Palette, isDark: boolean) {
       },
     },
     plugins: [
-      plugin(({ addUtilities }) => {
-        addUtilities({
+      plugin((tailwind) => {
+        tailwind.addUtilities({
           column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
           raised: { boxShadow: '0 2px 6px rgba(7, 32, 26, 0.06)' },
           floating: { boxShadow: '0 6px 20px rgba(0, 0, 0, 0.28)' },
