@@ -16,11 +16,21 @@ const columns = {
   'coaches.sports': 'Sport[]',
   'courts.peak': json("Court['peak']"),
   'notifications.notice': json('Notice'),
+  'orders.lines': json("Order['lines']"),
   'plans.includes': 'BookingType[]',
   'subscriptions.includes': 'BookingType[]',
 };
 
-const contractTypes = ['Club', 'Court', 'Features', 'Notice', 'Policy', 'Terms', 'WeeklyRange'];
+const contractTypes = [
+  'Club',
+  'Court',
+  'Features',
+  'Notice',
+  'Order',
+  'Policy',
+  'Terms',
+  'WeeklyRange',
+];
 
 const database = await createScratchDatabase();
 try {

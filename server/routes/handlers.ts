@@ -3,6 +3,7 @@ import { checkoutHandlers } from './checkouts';
 import { clubHandlers } from './clubs';
 import type { Handlers } from './handler';
 import { getHealth } from './health';
+import { shopHandlers } from './shop';
 import { walletHandlers } from './wallet';
 
 export const handlers: Partial<Handlers> = {
@@ -11,4 +12,5 @@ export const handlers: Partial<Handlers> = {
   ...clubHandlers,
   ...checkoutHandlers,
   ...walletHandlers,
+  ...shopHandlers,
 };

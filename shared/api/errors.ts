@@ -55,8 +55,10 @@ export const errorStatus = {
 
   already_subscribed: 409,
   nothing_to_renew: 409,
+  renewal_under_way: 409,
   plan_ended: 409,
   out_of_stock: 409,
+  order_closed: 409,
 
   enrollment_closed: 409,
   already_enrolled: 409,

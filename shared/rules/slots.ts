@@ -52,10 +52,12 @@ export const resourcesOf = (
 export const isWorking = (halfHour: HalfHour, coach: Coach | null): boolean =>
   !coach?.hours || isOpen(halfHour, coach.hours);
 
+export const offersType = (features: Venue['features'], type: BookingType): boolean =>
+  ({ court: true, lesson: features.lessons, ballMachine: features.ballMachine })[type];
+
 /** Refuses a kind of play that the club does not offer. Returns a lesson's coach. */
 export function judgeKind({ features, coaches }: Venue, { type, coachId }: PlayKind): Coach | null {
-  const offered = { court: true, lesson: features.lessons, ballMachine: features.ballMachine };
-  if (!offered[type]) refuse('feature_off');
+  if (!offersType(features, type)) refuse('feature_off');
   if (Boolean(coachId) !== (type === 'lesson')) {
     refuse('invalid_input', { field: 'coachId', problem: 'A lesson, and only a lesson, has one' });
   }

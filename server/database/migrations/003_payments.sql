@@ -113,7 +113,7 @@ create table packs (
   foreign key (club_id, user_id) references club_memberships,
   foreign key (club_id, pack_product_id) references pack_products (club_id, id)
 );
-create index on packs (club_id, user_id);
+create index on packs (club_id, user_id, expires_at);
 
 create table pack_uses (
   id uuid primary key default gen_random_uuid(),

@@ -28,7 +28,15 @@ create table subscriptions (
   started_on date not null,
   renews_at date not null,
   auto_renew boolean not null,
+  bought_with payment_method not null,
+  -- When it next has to be renewed, retried or ended.
+  due_at timestamptz not null,
+  -- A charge to the saved card whose outcome is not recorded yet. It is repeated until it is.
+  charging_checkout_id uuid,
+  charging_card text check ((charging_card is null) = (charging_checkout_id is null)),
+  foreign key (club_id, charging_checkout_id) references checkouts (club_id, id),
   foreign key (club_id, user_id) references club_memberships,
   foreign key (club_id, plan_id) references plans (club_id, id)
 );
 create unique index on subscriptions (club_id, user_id, plan_id) where status <> 'cancelled';
+create index on subscriptions (due_at) where status <> 'cancelled';

@@ -1,7 +1,15 @@
 import type { CheckoutKind } from '@splitstep/shared/api/types';
+import { packSeller } from '../packs/sale';
 import type { Seller } from '../payments/seller';
+import { renewalSeller } from '../plans/renewal';
+import { subscriptionSeller } from '../plans/sale';
+import { orderSeller } from '../shop/sale';
 import { topUpSeller } from '../wallet/topUps';
 
 export const sellers = {
+  order: orderSeller,
+  pack: packSeller,
+  subscription: subscriptionSeller,
+  renewal: renewalSeller,
   topup: topUpSeller,
 } as Record<CheckoutKind, Seller>;

@@ -1,42 +1,17 @@
-import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Wallet } from '@splitstep/shared/api/types';
 import type { PlayerContext } from '../core/context';
+import { selectOwnPacks } from '../packs/packs';
+import { selectOwnSubscriptions } from '../plans/subscriptions';
 
-export const getWallet = ({ db, club, userId }: PlayerContext): Promise<Wallet> =>
-  db
+export const getWallet = (ctx: PlayerContext): Promise<Wallet> =>
+  ctx.db
     .selectFrom('clubMemberships')
-    .select((eb) => [
+    .select([
       'credit',
-      jsonArrayFrom(
-        eb
-          .selectFrom('packs')
-          .select([
-            'packs.id',
-            'packProductId',
-            'name',
-            'sessions',
-            'appliesTo',
-            'price',
-            'remaining',
-            'expiresAt',
-          ])
-          .where('packs.clubId', '=', club.id)
-          .where('packs.userId', '=', userId)
-          .orderBy('expiresAt'),
-      ).as('packs'),
-      jsonArrayFrom(
-        eb
-          .selectFrom('subscriptions')
-          .innerJoin('plans', 'plans.id', 'planId')
-          .select(['subscriptions.id', 'planId', 'name', 'price', 'period', 'perks'])
-          .select(['subscriptions.includes', 'subscriptions.status', 'renewsAt', 'autoRenew'])
-          .where('subscriptions.clubId', '=', club.id)
-          .where('subscriptions.userId', '=', userId)
-          .where('subscriptions.status', '<>', sql.lit('cancelled'))
-          .orderBy('startedOn'),
-      ).as('subscriptions'),
+      jsonArrayFrom(selectOwnPacks(ctx)).as('packs'),
+      jsonArrayFrom(selectOwnSubscriptions(ctx)).as('subscriptions'),
     ])
-    .where('clubId', '=', club.id)
-    .where('userId', '=', userId)
+    .where('clubId', '=', ctx.club.id)
+    .where('userId', '=', ctx.userId)
     .executeTakeFirstOrThrow();

@@ -20,7 +20,14 @@ const order = z.object({
   id,
   clubId: id,
   /** `price` is for one. */
-  lines: z.array(cartLine.extend({ price: amount, name: z.string(), label: z.string() })),
+  lines: z.array(
+    cartLine.extend({
+      price: amount,
+      name: z.string(),
+      label: z.string(),
+      imageUrl: product.shape.imageUrl,
+    }),
+  ),
   total: amount,
   status: z.enum(['pending', 'cancelled', 'paid', 'ready', 'collected', 'refunded']),
   paymentId: id.nullable(),

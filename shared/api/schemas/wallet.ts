@@ -46,6 +46,8 @@ const membershipSubscription = membershipPlan.omit({ clubId: true }).extend({
   status: z.enum(['active', 'past_due', 'cancelled']),
   renewsAt: localDate,
   autoRenew: z.boolean(),
+  /** False once the club has retired the plan. */
+  renewable: z.boolean(),
 });
 
 const wallet = z.object({

@@ -59,9 +59,11 @@ export const errors = {
 
   already_subscribed: 'You already have this membership.',
   nothing_to_renew: 'This membership has nothing to pay right now.',
+  renewal_under_way: 'Your saved card is being charged for this. Check again in a few minutes.',
   plan_ended: 'This membership can no longer be renewed.',
   out_of_stock_one: 'Only {{count}} left',
   out_of_stock_other: 'Only {{count}} left',
+  order_closed: 'That order has already been collected or refunded.',
 
   enrollment_closed: 'Enrollment has closed.',
   already_enrolled: 'You already have a place or are on the waitlist.',

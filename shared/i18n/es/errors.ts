@@ -61,9 +61,11 @@ export const errors: Translation<typeof english> = {
 
   already_subscribed: 'Ya tienes esta membresía.',
   nothing_to_renew: 'Esta membresía no tiene ningún pago pendiente.',
+  renewal_under_way: 'Estamos cobrándolo en tu tarjeta guardada. Vuelve a mirar en unos minutos.',
   plan_ended: 'Esta membresía ya no se puede renovar.',
   out_of_stock_one: 'Solo queda {{count}}',
   out_of_stock_other: 'Solo quedan {{count}}',
+  order_closed: 'Ese pedido ya se ha recogido o reembolsado.',
 
   enrollment_closed: 'La inscripción está cerrada.',
   already_enrolled: 'Ya tienes plaza o estás en la lista de espera.',
