@@ -1,118 +1,108 @@
-import { randomUUID } from 'node:crypto';
-import { parse } from 'yaml';
-import { z } from 'zod';
+import { sql } from 'kysely';
 import { lockResources } from '../claims/claims';
 import { loadClub } from '../clubs/setup';
-import type { Context } from '../core/context';
+import type { ClubContext, Context } from '../core/context';
 import { tellClub } from '../core/signals';
-import { transact } from '../core/transaction';
-import { clubFileSchema } from './schema';
+import { transact, type Tx } from '../core/transaction';
+import { describeChanges, takeSnapshot } from './changes';
+import { claimNewGround, liftClaims } from './ground';
+import { ClubFileError, type Objection } from './mistakes';
+import { readClubFile, type ReadFile } from './read';
+import { clubRow, saveClub } from './save';
+import type { ClubFile } from './schema';
+import { findStranded } from './stranded';
+import { listTakenTime } from './takenTime';
 
-/** Makes the database match a club file, in one transaction. */
-export function applyClubFile(ctx: Context, text: string): Promise<{ clubId: string }> {
-  const raw: unknown = parse(text);
-  const { currency } = z.object({ policy: z.object({ currency: z.string() }) }).parse(raw).policy;
-  const { courts, coaches, plans, packs, programs, products, ...file } =
-    clubFileSchema(currency).parse(raw);
-  const json = JSON.stringify;
+interface Applied {
+  clubId: string;
+  /** In words, for the operator. Empty when the club already matched the file. */
+  changes: string[];
+}
 
-  return transact(ctx, async (tx) => {
-    const { db } = tx;
-    const details = {
-      ...file,
-      contact: json(file.contact),
-      features: json(file.features),
-      policy: json(file.policy),
-      hours: json(file.hours),
-      revision: randomUUID(),
-    };
-    const { clubId } = await db
-      .insertInto('clubs')
-      .values(details)
-      .onConflict((on) => on.column('slug').doUpdateSet(details))
-      .returning('id as clubId')
-      .executeTakeFirstOrThrow();
-    const before = await loadClub(tx, clubId);
-    await lockResources(
-      tx,
-      [...before.courts, ...before.coaches].map(({ id }) => id),
-    );
-    for (const table of [
-      'courts',
-      'coaches',
-      'plans',
-      'packProducts',
-      'products',
-      'variants',
-    ] as const) {
-      await db.updateTable(table).set({ retired: true }).where('clubId', '=', clubId).execute();
-    }
-    async function resourceIds(wanted: { key: string }[], known: { id: string; key: string }[]) {
-      const ids = new Map(known.map(({ key, id }) => [key, id]));
-      for (const { key } of wanted.filter((one) => !ids.has(one.key))) {
-        const id = randomUUID();
-        await db.insertInto('resources').values({ id, clubId }).execute();
-        ids.set(key, id);
-      }
-      return (key: string) => z.string().parse(ids.get(key));
-    }
-    const courtId = await resourceIds(courts, before.courts);
-    const coachId = await resourceIds(coaches, before.coaches);
-    const placed = <Item>(items: Item[]) =>
-      items.map((item, position) => ({ ...item, clubId, position, retired: false }));
-    const byKey = ['clubId', 'key'] as const;
+/** Carries the result out of a transaction that must leave no trace. */
+class Rollback extends Error {
+  constructor(readonly applied: Applied) {
+    super('Rolled back on purpose');
+  }
+}
 
-    for (const court of placed(courts)) {
-      const row = {
-        ...court,
-        id: courtId(court.key),
-        peak: json(court.peak),
-        covers: court.covers.map(courtId),
-      };
-      await db
-        .insertInto('courts')
-        .values(row)
-        .onConflict((on) => on.columns(byKey).doUpdateSet(row))
-        .execute();
-    }
-    for (const coach of placed(coaches)) {
-      const row = { ...coach, id: coachId(coach.key), hours: coach.hours && json(coach.hours) };
-      await db
-        .insertInto('coaches')
-        .values(row)
-        .onConflict((on) => on.columns(byKey).doUpdateSet(row))
-        .execute();
-    }
-    for (const row of placed(plans)) {
-      await db
-        .insertInto('plans')
-        .values(row)
-        .onConflict((on) => on.columns(byKey).doUpdateSet(row))
-        .execute();
-    }
-    for (const row of placed(packs)) {
-      await db
-        .insertInto('packProducts')
-        .values(row)
-        .onConflict((on) => on.columns(byKey).doUpdateSet(row))
-        .execute();
-    }
-    for (const { variants, ...row } of placed(products)) {
-      const { productId } = await db
-        .insertInto('products')
-        .values(row)
-        .onConflict((on) => on.columns(byKey).doUpdateSet(row))
-        .returning('id as productId')
-        .executeTakeFirstOrThrow();
-      for (const { stock, ...variant } of placed(variants)) {
-        await db
-          .insertInto('variants')
-          .values({ ...variant, productId, stock })
-          .onConflict((on) => on.columns(['clubId', 'sku']).doUpdateSet({ ...variant, productId }))
-          .execute();
-      }
-    }
-    tellClub(tx, clubId, 'club');
-    return { clubId };
-  });
+/** The club that the file names, made if it is new, with its courts and coaches locked. */
+async function lockClub(tx: Tx, { file, locate }: ReadFile) {
+  await sql`select pg_advisory_xact_lock(hashtext('club files'))`.execute(tx.db);
+  const known = await tx.db
+    .selectFrom('clubs')
+    .select(['id', 'slug'])
+    .where((eb) => eb.or({ slug: file.slug, joinCode: file.joinCode }))
+    .execute();
+  const other = known.find(({ slug }) => slug !== file.slug);
+  if (other) {
+    const cause = `joinCode ${file.joinCode} already belongs to the club ${other.slug}`;
+    throw new ClubFileError([locate({ path: ['joinCode'], cause })]);
+  }
+
+  const insert = tx.db.insertInto('clubs').values(clubRow(file)).returning('id');
+  const { id } = known[0] ?? (await insert.executeTakeFirstOrThrow());
+  const club = await loadClub(tx, id);
+  await lockResources(
+    tx,
+    [...club.courts, ...club.coaches].map((resource) => resource.id),
+  );
+  return { club, isNew: known.length === 0 };
+}
+
+async function checkCurrency(
+  { db, club, now }: ClubContext,
+  { policy }: ClubFile,
+): Promise<Objection[]> {
+  const { currency } = club.policy;
+  if (policy.currency === currency) return [];
+  const { rows } = await sql`
+    select from payments where club_id = ${club.id} and amount > 0
+    union all select from credit_entries where club_id = ${club.id}
+    union all select from checkouts
+      where club_id = ${club.id} and status = 'open' and expires_at > ${now}
+    limit 1`.execute(db);
+  const cause = `currency cannot change, since money has moved in ${currency}`;
+  return rows.length > 0 ? [{ path: ['policy', 'currency'], cause }] : [];
+}
+
+async function apply(outer: Tx, read: ReadFile): Promise<Applied> {
+  const { file, locate } = read;
+  const { club, isNew } = await lockClub(outer, read);
+  const before = { ...outer, club };
+  const snapshot = await takeSnapshot(before, club.id);
+  const takenTime = await listTakenTime(before);
+
+  await saveClub(before, file);
+  const tx = { ...outer, club: await loadClub(outer, club.id) };
+  const lifted = await liftClaims(tx, takenTime);
+  const objections = [
+    ...(await checkCurrency(before, file)),
+    ...findStranded(takenTime, club, tx.club),
+    ...(await claimNewGround(tx, lifted, takenTime)),
+  ];
+  if (objections.length > 0) throw new ClubFileError(objections.map(locate));
+
+  tellClub(tx, club.id, 'club');
+  const changes = describeChanges(snapshot, await takeSnapshot(tx, club.id));
+  return { clubId: club.id, changes: isNew ? [`Added club ${file.slug}`, ...changes] : changes };
+}
+
+/** Makes the database match a club file, in one transaction, or throws a `ClubFileError`. */
+export async function applyClubFile(
+  ctx: Context,
+  text: string,
+  { dryRun = false } = {},
+): Promise<Applied> {
+  const read = readClubFile(text);
+  try {
+    return await transact(ctx, async (tx) => {
+      const applied = await apply(tx, read);
+      if (dryRun || applied.changes.length === 0) throw new Rollback(applied);
+      return applied;
+    });
+  } catch (error) {
+    if (error instanceof Rollback) return error.applied;
+    throw error;
+  }
 }
