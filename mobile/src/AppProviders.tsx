@@ -5,15 +5,11 @@ import { useEffect, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from './api/queryClient';
+import { BackgroundWork } from './BackgroundWork';
 import { SheetHost } from './components/SheetHost';
 import { ToastHost } from './components/ToastHost';
 import { fontFiles } from './constants/fontFiles';
-import { useAccountSync } from './hooks/account';
-import { useReceiptRecovery } from './hooks/checkout';
 import { ActiveClubContext, useMyClubs } from './hooks/clubs';
-import { useLanguageSync } from './hooks/format';
-import { useLiveChannel } from './hooks/live';
-import { usePrefetchClubs } from './hooks/prefetch';
 import { ServicesContext } from './hooks/services';
 import { useStartUp } from './hooks/startUp';
 import type { Services } from './ports/services';
@@ -30,16 +26,6 @@ function ActiveClub({ children }: { children: ReactNode }) {
   }, [club, activeClubId]);
 
   return <ActiveClubContext value={club}>{children}</ActiveClubContext>;
-}
-
-/** What runs for as long as the app does, whichever screen is open. */
-function BackgroundWork() {
-  useAccountSync();
-  useLanguageSync();
-  useLiveChannel();
-  usePrefetchClubs();
-  useReceiptRecovery();
-  return null;
 }
 
 /** Everything that the routes stand on. The splash screen stays up until it is ready. */

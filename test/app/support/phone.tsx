@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Tokens, User } from '@splitstep/shared/api/types';
-import { focusManager, onlineManager } from '@tanstack/react-query';
 import { act } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
 import { AppState, type AppStateStatus } from 'react-native';
@@ -23,8 +22,6 @@ export async function preparePhone(
   endSession();
   queryClient.clear();
   useServerClock.setState(useServerClock.getInitialState());
-  onlineManager.setOnline(true);
-  focusManager.setFocused(true);
   await AsyncStorage.clear();
 
   const services = { ...createLocalDevice(), apiUrl: API_URL, ...overrides };

@@ -1,0 +1,24 @@
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useAccountSync } from './hooks/account';
+import { upcomingBookingsQuery } from './hooks/bookings';
+import { useReceiptRecovery } from './hooks/checkout';
+import { useMyClubs } from './hooks/clubs';
+import { useLanguageSync } from './hooks/format';
+import { useLiveChannel } from './hooks/live';
+import { walletQuery } from './hooks/wallet';
+
+/** Keeps a club's upcoming bookings and wallet fresh, for a switch and for reading offline. */
+function KeepAtHand({ clubId }: { clubId: string }) {
+  useQuery(walletQuery(clubId));
+  useInfiniteQuery(upcomingBookingsQuery(clubId));
+  return null;
+}
+
+/** What runs for as long as the app does, whichever screen is open. */
+export function BackgroundWork() {
+  useAccountSync();
+  useLanguageSync();
+  useLiveChannel();
+  useReceiptRecovery();
+  return useMyClubs().data?.map(({ id }) => <KeepAtHand key={id} clubId={id} />);
+}
