@@ -1,10 +1,13 @@
 import { createSecretKey } from 'node:crypto';
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { createHttpServer, drain, type Certificate } from './httpServer';
+import { limits } from './limits';
 import { Hub } from './live/hub';
 import { listenForSignals } from './live/listener';
 import { serveSockets } from './live/sockets';
+import { createThrottle } from './middleware/throttle';
+import type { ProxyTrust } from './network';
 import { openContext } from './openContext';
 import { createApi } from './routes/api';
 import type { ServerContext } from './services/core/context';
@@ -17,13 +20,15 @@ export interface ServerOptions extends Pick<
   jwtSecret: string;
   host: string;
   port: number;
+  tls?: Certificate;
+  trustProxy?: ProxyTrust;
 }
 
 export interface RunningServer {
   context: ServerContext;
   port: number;
-  /** Answers the requests in hand, then lets go of everything. */
-  close: () => Promise<void>;
+  /** Answers the requests in hand and waits for `otherWork`, then lets go of the database. */
+  close: (otherWork?: Promise<void>) => Promise<void>;
 }
 
 /** Serves HTTP and live sockets. Sweeps and jobs are started apart: see `startBackgroundWork`. */
@@ -32,21 +37,22 @@ export async function startServer({
   jwtSecret,
   host,
   port,
+  tls,
+  trustProxy,
   ...handedIn
 }: ServerOptions): Promise<RunningServer> {
-  const database = await openContext(databaseUrl, handedIn);
+  const database = await openContext(databaseUrl, handedIn, limits.waitSeconds * 1000);
   const context = { ...handedIn, ...database.context, secret: createSecretKey(jwtSecret, 'utf8') };
 
   const hub = new Hub();
   const stopListening = await listenForSignals(databaseUrl, hub, context.log);
-  const server = createServer(createApi(context));
-  const closeSockets = serveSockets(context, server, hub);
+  const throttle = createThrottle(trustProxy);
+  const server = createHttpServer(createApi(context, throttle), tls);
+  const closeSockets = serveSockets(context, server, hub, throttle);
 
-  async function close(): Promise<void> {
-    const drained = new Promise((resolve) => server.close(resolve));
-    await stopListening();
+  async function close(otherWork?: Promise<void>): Promise<void> {
     closeSockets();
-    await drained;
+    await Promise.all([drain(server), stopListening(), otherWork]);
     await database.close();
   }
 

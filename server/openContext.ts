@@ -8,9 +8,10 @@ import type { Context } from './services/core/context';
 export async function openContext(
   databaseUrl: string,
   { clock, log }: Pick<Context, 'clock' | 'log'>,
+  patienceMs?: number,
 ) {
   await migrate(databaseUrl);
-  const { db, pool } = connect(databaseUrl);
+  const { db, pool } = connect(databaseUrl, patienceMs);
   const queue = await openQueue(pool, queueNames, (err) => log.error({ err }, 'job queue failed'));
   return {
     context: { db, pool, queue, clock, log, now: clock.now() },

@@ -21,8 +21,17 @@ export function connectionOptions(databaseUrl: string): pg.ClientConfig {
   return { connectionString: url.href, connectionTimeoutMillis: 10_000, keepAlive: true };
 }
 
-export function connect(databaseUrl: string): { db: Database; pool: pg.Pool } {
-  const pool = new pg.Pool(connectionOptions(databaseUrl));
+/**
+ * With `patienceMs`, each side gives up on the other after that long, so that a broken network
+ * leaves no request hanging and no court locked.
+ */
+export function connect(databaseUrl: string, patienceMs?: number): { db: Database; pool: pg.Pool } {
+  const pool = new pg.Pool({
+    ...connectionOptions(databaseUrl),
+    query_timeout: patienceMs,
+    statement_timeout: patienceMs,
+    idle_in_transaction_session_timeout: patienceMs,
+  });
   // A lost connection fails the query that needs it. Unheard, the event would end the process.
   const ignore = () => undefined;
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));

@@ -1,6 +1,7 @@
 import type { WebSocket } from 'ws';
 import type { LiveEvent } from '@splitstep/shared/api/types';
 import { liveCloseCodes } from '@splitstep/shared/api/values';
+import { limits } from '../limits';
 import type { Revocation, Signal } from '../services/core/signals';
 
 export interface Watcher {
@@ -13,9 +14,10 @@ export interface Watcher {
 }
 
 export const TRY_AGAIN_LATER = 1013;
-const MAX_SOCKETS_PER_PLAYER = 10;
-// A reader this far behind is dropped, and refetches when it is back.
-const MAX_BACKLOG_BYTES = 1_000_000;
+
+export function dropIfBehind(socket: WebSocket): void {
+  if (socket.bufferedAmount > limits.socketBacklogBytes) socket.terminate();
+}
 
 type Groups = Map<string, Set<Watcher>>;
 
@@ -53,7 +55,7 @@ export class Hub {
 
   add(watcher: Watcher): void {
     if (!this.isListening) return watcher.socket.close(TRY_AGAIN_LATER);
-    if ((this.byPlayer.get(watcher.userId)?.size ?? 0) >= MAX_SOCKETS_PER_PLAYER) {
+    if ((this.byPlayer.get(watcher.userId)?.size ?? 0) >= limits.socketsPerPlayer) {
       return watcher.socket.close(liveCloseCodes.overLimit);
     }
     join(this.byClub, watcher.clubId, watcher);
@@ -85,8 +87,8 @@ export class Hub {
     if (!watchers) return;
     const message = Buffer.from(JSON.stringify(event));
     for (const { socket, isAuthorized } of watchers) {
-      if (socket.bufferedAmount > MAX_BACKLOG_BYTES) socket.terminate();
-      else if (isAuthorized) socket.send(message, { binary: false });
+      dropIfBehind(socket);
+      if (isAuthorized) socket.send(message, { binary: false });
     }
   }
 

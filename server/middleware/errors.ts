@@ -2,10 +2,12 @@ import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { errorStatus, Refusal } from '@splitstep/shared/api/errors';
 import type { ErrorReply } from '@splitstep/shared/api/types';
+import { DatabaseOutage } from '../database/outage';
 import { describeRefusal } from '../i18n/describeRefusal';
 
 function toRefusal(error: unknown): Refusal {
   if (error instanceof Refusal) return error;
+  if (error instanceof DatabaseOutage) return new Refusal('unavailable');
   // Express marks a body or path that it cannot read with a 4xx status.
   const status = error instanceof Error && 'status' in error ? Number(error.status) : 500;
   if (status === 413) return new Refusal('too_large');
@@ -22,8 +24,11 @@ export const replyWithError =
   (err: unknown, request, response, _next) => {
     const refusal = toRefusal(err);
     const { code, details } = refusal;
-    if (code === 'server_error')
-      log.error({ err, method: request.method, path: request.path }, 'request failed');
+    // The route's pattern and not the path, which is the caller's own text.
+    const route = (request.route as { path: string } | undefined)?.path;
+    const facts = { err, method: request.method, route };
+    if (code === 'server_error') log.error(facts, 'request failed');
+    else if (err instanceof DatabaseOutage) log.warn(facts, 'database unavailable');
     if (details?.retryAfterSeconds) response.set('retry-after', String(details.retryAfterSeconds));
     const reply: ErrorReply = { error: { code, message: describeRefusal(refusal), details } };
     response.status(errorStatus[code]).json(reply);

@@ -11,15 +11,18 @@ import type {
   RetryKey,
   UserContext,
 } from '../services/core/context';
+import type { Throttle } from './throttle';
 
 export async function identify(
   ctx: RequestContext,
+  throttle: Throttle,
   request: Request,
   access: 'user' | 'member',
 ): Promise<UserContext | MemberContext> {
   const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
   const bearer = readAccessToken(ctx, token ?? '');
   const { userId, sessionId } = bearer;
+  await throttle.countPlayer(userId);
   if (access === 'user') {
     await authorizeDevice(ctx, bearer);
     return { ...ctx, userId, sessionId };

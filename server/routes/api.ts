@@ -1,6 +1,6 @@
 import compression from 'compression';
 import cors from 'cors';
-import express, { type Express, type Request } from 'express';
+import express, { type Express, type Request, type RequestHandler } from 'express';
 import helmet from 'helmet';
 import { refuse } from '@splitstep/shared/api/errors';
 import { parseInput } from '@splitstep/shared/api/parseInput';
@@ -11,23 +11,31 @@ import {
   type Route,
   type RouteName,
 } from '@splitstep/shared/api/routes';
+import { readBody } from '../middleware/body';
 import { replyWithError } from '../middleware/errors';
 import { identify, readRetryKey } from '../middleware/identify';
+import type { Throttle } from '../middleware/throttle';
 import type { RequestContext, ServerContext } from '../services/core/context';
 import { findStoredReply } from '../services/core/idempotency';
 import { handlers } from './handlers';
 
-const MAX_BODY = '16kb';
-
-async function answer(ctx: RequestContext, name: RouteName, request: Request): Promise<unknown> {
+async function answer(
+  ctx: RequestContext,
+  throttle: Throttle,
+  name: RouteName,
+  request: Request,
+): Promise<unknown> {
   const route: Route = routes[name];
   // The table's type has already matched each handler to its route's access and input.
   const handle = handlers[name] as (ctx: RequestContext, input: unknown) => unknown;
   const readInput = () =>
     parseInput(name, request.params, route.method === 'GET' ? request.query : (request.body ?? {}));
-  if (route.access === 'public') return handle(ctx, readInput());
+  if (route.access === 'public') {
+    await throttle.countNetwork(request);
+    return handle(ctx, readInput());
+  }
 
-  const caller = await identify(ctx, request, route.access);
+  const caller = await identify(ctx, throttle, request, route.access);
   const input = readInput();
   if (route.keyed) caller.retry = readRetryKey(request, name, input);
   try {
@@ -40,7 +48,7 @@ async function answer(ctx: RequestContext, name: RouteName, request: Request): P
 }
 
 /** Serves every route of the contract. */
-export function createApi(server: ServerContext): Express {
+export function createApi(server: ServerContext, throttle: Throttle): Express {
   const api = express().set('etag', false);
   api.use(
     helmet(),
@@ -53,16 +61,16 @@ export function createApi(server: ServerContext): Express {
         .setHeader('cache-control', 'no-store');
       next();
     },
-    // Whatever its content type: a body that was skipped would drop guards like `expectedRefund`.
-    express.json({ limit: MAX_BODY, type: () => true }),
   );
   for (const name of routeNames) {
-    const { method, path } = routes[name];
-    api[method.toLowerCase() as Lowercase<typeof method>](path, async (request, response) => {
-      const ctx = { ...server, now: server.clock.now(), ip: () => request.ip ?? '' };
-      const route: Route = routes[name];
-      response.status(route.status ?? 200).json(await answer(ctx, name, request));
-    });
+    const { method, path, status }: Route = routes[name];
+    const serve: RequestHandler = async (request, response) => {
+      const network = () => throttle.networkOf(request);
+      const ctx = { ...server, now: server.clock.now(), network };
+      response.status(status ?? 200).json(await answer(ctx, throttle, name, request));
+    };
+    const steps = method === 'GET' ? [serve] : [...readBody, serve];
+    api[method.toLowerCase() as Lowercase<typeof method>](path, steps);
   }
   return api.use(() => refuse('not_found')).use(replyWithError(server.log));
 }

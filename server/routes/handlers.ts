@@ -4,10 +4,12 @@ import { clubHandlers } from './clubs';
 import type { Handlers } from './handler';
 import { getHealth } from './health';
 import { shopHandlers } from './shop';
+import { getOpenApi } from './openApi';
 import { walletHandlers } from './wallet';
 
 export const handlers: Partial<Handlers> = {
   getHealth,
+  getOpenApi,
   ...accountHandlers,
   ...clubHandlers,
   ...checkoutHandlers,

@@ -1,12 +1,12 @@
 import { randomBytes } from 'node:crypto';
 import { sql } from 'kysely';
 import type { DurationLikeObject } from 'luxon';
-import { pino } from 'pino';
 import type { Instant } from '@splitstep/shared/utils/instant';
 import { createSmtpMailer } from '../../server/adapters/smtpMailer';
 import { startServer, type RunningServer, type ServerOptions } from '../../server/app';
 import { queueNames, runJobs } from '../../server/jobs/queues';
 import { sweepDeadlines } from '../../server/jobs/sweeps';
+import { createLog } from '../../server/log';
 import { atPresent } from '../../server/services/core/context';
 import { createClock } from '../standIns/clock';
 import { createLocalProcessor } from '../standIns/localProcessor';
@@ -41,16 +41,23 @@ export async function startBackend(overrides: Partial<ServerOptions> = {}) {
     clock,
     gateway: processor.gateway,
     mailer: createSmtpMailer(smtp.url, 'Splitstep <hello@splitstep.test>'),
-    log: pino({ level: 'warn' }, { write: (line) => logLines.push(line) }),
+    log: createLog({ write: (line) => logLines.push(line) }),
     ...overrides,
   };
 
-  const servers: RunningServer[] = [];
+  const servers = new Set<RunningServer>();
   /** Another server on the same database, as a second process would be. */
   async function addServer(differences: Partial<ServerOptions> = {}) {
     const server = await startServer({ ...options, ...differences });
-    servers.push(server);
-    return { url: `http://127.0.0.1:${server.port}`, context: () => atPresent(server.context) };
+    servers.add(server);
+    return {
+      url: `http://127.0.0.1:${server.port}`,
+      context: () => atPresent(server.context),
+      close: () => {
+        servers.delete(server);
+        return server.close();
+      },
+    };
   }
   const { url, context } = await addServer();
   const { db } = context();
@@ -68,12 +75,14 @@ export async function startBackend(overrides: Partial<ServerOptions> = {}) {
   return {
     url,
     databaseUrl: database.url,
+    setDatabaseDown: database.setDown,
     processorUrl: billing.url,
     context,
     db,
     clock,
     processor,
     smtp,
+    logLines,
     addServer,
     catchUp,
     /** Moves the clock by a duration or to an instant, and catches up. */

@@ -16,5 +16,16 @@ export async function createScratchDatabase() {
   await administer(`create database ${name}`);
   const url = new URL(serverUrl);
   url.pathname = name;
-  return { url: url.href, drop: () => administer(`drop database ${name} with (force)`) };
+  return {
+    url: url.href,
+    /** While it is down, this one database keeps no connection and takes no new one. */
+    setDown: async (isDown: boolean) => {
+      await administer(`alter database ${name} allow_connections ${!isDown}`);
+      if (!isDown) return;
+      await administer(
+        `select pg_terminate_backend(pid) from pg_stat_activity where datname = '${name}'`,
+      );
+    },
+    drop: () => administer(`drop database ${name} with (force)`),
+  };
 }

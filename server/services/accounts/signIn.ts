@@ -9,7 +9,7 @@ import { transact } from '../core/transaction';
 import { digest } from './digest';
 import { readUser } from './profile';
 import { startSession } from './sessions';
-import { countAttempt, forgiveAttempts } from './signInLimits';
+import { countAttempt, forgiveAttempts, forgiveUnsentCode } from './signInLimits';
 
 const CODE_MINUTES = 10;
 // Mail can be slow, so a resend leaves the codes just before it valid.
@@ -34,8 +34,9 @@ export async function requestCode(
   const t = translatorFor(language);
   const subject = t('signIn.subject', { code });
   const text = t('signIn.text', { code, minutes: CODE_MINUTES });
-  await ctx.mailer.send({ to: email, subject, text }).catch((err: unknown) => {
+  await ctx.mailer.send({ to: email, subject, text }).catch(async (err: unknown) => {
     ctx.log.error({ err }, 'sign-in mail failed');
+    await forgiveUnsentCode(ctx, email);
     refuse('unavailable');
   });
   return {};

@@ -1,6 +1,6 @@
-import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
-import { refuse } from '@splitstep/shared/api/errors';
+import { RateLimiterPostgres } from 'rate-limiter-flexible';
 import type { Context, RequestContext } from '../core/context';
+import { spendPoint } from '../core/rateLimit';
 import { digest } from './digest';
 
 type Attempt = 'request' | 'verify';
@@ -10,7 +10,7 @@ type Attempt = 'request' | 'verify';
  * easily lock a player out. High for a network alone, since a whole club shares one Wi-Fi.
  */
 function countersFor(ctx: RequestContext, attempt: Attempt, email: string) {
-  const network = ctx.ip();
+  const network = ctx.network();
   const counter = (subject: string[], points: number, minutes: number) => ({
     key: digest(ctx, ...subject),
     limiter: new RateLimiterPostgres({
@@ -24,7 +24,11 @@ function countersFor(ctx: RequestContext, attempt: Attempt, email: string) {
       duration: minutes * 60,
     }),
   });
-  return [counter([email, network], 5, 15), counter([network], 1000, 15), counter([email], 30, 60)];
+  return {
+    both: counter([email, network], 5, 15),
+    network: counter([network], 1000, 15),
+    address: counter([email], 30, 60),
+  };
 }
 
 /** Counted before the work, so that tries made at once cannot outrun the limit. */
@@ -33,18 +37,25 @@ export async function countAttempt(
   attempt: Attempt,
   email: string,
 ): Promise<void> {
-  try {
-    for (const { limiter, key } of countersFor(ctx, attempt, email)) await limiter.consume(key);
-  } catch (error) {
-    if (!(error instanceof RateLimiterRes)) throw error;
-    refuse('rate_limited', { retryAfterSeconds: Math.ceil(error.msBeforeNext / 1000) });
+  for (const { limiter, key } of Object.values(countersFor(ctx, attempt, email))) {
+    await spendPoint(limiter, key);
   }
 }
 
+// A sign-in that has been committed must not fail over its bookkeeping.
+const giveBack = (counters: { limiter: RateLimiterPostgres; key: string }[]) =>
+  Promise.allSettled(counters.map(({ limiter, key }) => limiter.reward(key)));
+
 /** A sign-in that succeeds counts against nobody. */
 export async function forgiveAttempts(ctx: RequestContext, email: string): Promise<void> {
-  const counters = [...countersFor(ctx, 'request', email), ...countersFor(ctx, 'verify', email)];
-  await Promise.all(counters.map(({ limiter, key }) => limiter.reward(key)));
+  const attempts: Attempt[] = ['request', 'verify'];
+  await giveBack(attempts.flatMap((attempt) => Object.values(countersFor(ctx, attempt, email))));
+}
+
+/** So that retrying while mail is down does not lock the player out once it is back. */
+export async function forgiveUnsentCode(ctx: RequestContext, email: string): Promise<void> {
+  const { both, address } = countersFor(ctx, 'request', email);
+  await giveBack([both, address]);
 }
 
 export async function forgetOldAttempts({ db }: Context): Promise<void> {

@@ -44,7 +44,7 @@ export interface ServerContext extends Context {
 }
 
 export interface RequestContext extends ServerContext {
-  ip: () => string;
+  network: () => string;
 }
 
 /** An `Idempotency-Key`, with a digest of the request that it came with. */

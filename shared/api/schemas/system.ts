@@ -3,5 +3,5 @@ import { nothing } from './common';
 
 export const systemEndpoints = {
   getHealth: { input: nothing, output: z.object({ status: z.literal('ok') }) },
-  getOpenApi: { input: nothing, output: z.object({ openapi: z.string() }) },
+  getOpenApi: { input: nothing, output: z.looseObject({ openapi: z.string() }) },
 };

@@ -8,8 +8,8 @@ const backend = await backendForFile();
 
 const newAddress = () => `${randomUUID()}@players.test`;
 const verify = (email, code) => call(backend.url, 'verifyCode', { email, code });
-const verifyFrom = (ip, email, code) =>
-  verifyCode({ ...backend.context(), ip: () => ip }, { email, code });
+const verifyFrom = (network, email, code) =>
+  verifyCode({ ...backend.context(), network: () => network }, { email, code });
 
 async function requestCode(email, language?) {
   await call(backend.url, 'requestCode', { email, language });
@@ -80,9 +80,15 @@ describe('a sign-in code', () => {
   });
 
   test('that cannot be mailed is reported, so that the player can retry', async () => {
+    const email = newAddress();
     backend.smtp.setDown(true);
 
-    await expect(requestCode(newAddress())).rejects.toMatchObject({ status: 503 });
+    for (let tries = 0; tries < 5; tries += 1) {
+      await expect(requestCode(email)).rejects.toMatchObject({ status: 503 });
+    }
+    backend.smtp.setDown(false);
+
+    expect((await verify(email, await requestCode(email))).user.email).toBe(email);
   });
 });
 
