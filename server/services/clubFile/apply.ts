@@ -4,6 +4,7 @@ import { loadClub } from '../clubs/setup';
 import type { ClubContext, Context } from '../core/context';
 import { tellClub } from '../core/signals';
 import { transact, type Tx } from '../core/transaction';
+import { stopRetiredRenewals } from '../plans/autoRenew';
 import { describeChanges, takeSnapshot } from './changes';
 import { claimNewGround, liftClaims } from './ground';
 import { ClubFileError, type Objection } from './mistakes';
@@ -83,6 +84,7 @@ async function apply(outer: Tx, read: ReadFile): Promise<Applied> {
   ];
   if (objections.length > 0) throw new ClubFileError(objections.map(locate));
 
+  await stopRetiredRenewals(tx);
   tellClub(tx, club.id, 'club');
   const changes = describeChanges(snapshot, await takeSnapshot(tx, club.id));
   return { clubId: club.id, changes: isNew ? [`Added club ${file.slug}`, ...changes] : changes };

@@ -134,7 +134,7 @@ const program = (outline: Outline) =>
     price: money(outline),
     start: date,
     end: date,
-    sessions: someOf(session(outline)),
+    sessions: list(session(outline)),
   }).transform((read, ctx) => {
     const { start, end, sessions } = read;
     const object = (message: string, ...path: PropertyKey[]) =>
