@@ -1,4 +1,5 @@
 import { accountHandlers } from './account';
+import { bookingHandlers } from './bookings';
 import { checkoutHandlers } from './checkouts';
 import { clubHandlers } from './clubs';
 import type { Handlers } from './handler';
@@ -12,6 +13,7 @@ export const handlers: Partial<Handlers> = {
   getOpenApi,
   ...accountHandlers,
   ...clubHandlers,
+  ...bookingHandlers,
   ...checkoutHandlers,
   ...walletHandlers,
   ...shopHandlers,

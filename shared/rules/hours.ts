@@ -4,15 +4,17 @@ import { SLOT_MINUTES } from '../api/values';
 import { instantAt, MINUTES_PER_DAY, weekdayOf, type LocalDate } from '../utils/clubTime';
 import { addMinutes, minutesBetween, type Instant, type TimeRange } from '../utils/instant';
 
-export interface HalfHour extends TimeRange {
+/** What the club's clocks show: the day from 1 (Monday) to 7, and minutes after midnight. */
+export interface WallTime {
   weekday: number;
-  /** What the club's clocks show at its start, in minutes after midnight. */
   minute: number;
 }
 
-function minuteAt(instant: Instant, zone: string): number {
-  const { hour, minute } = DateTime.fromISO(instant, { zone });
-  return hour * 60 + minute;
+export type HalfHour = TimeRange & WallTime;
+
+export function wallTimeAt(instant: Instant, zone: string): WallTime {
+  const { weekday, hour, minute } = DateTime.fromMillis(Date.parse(instant), { zone });
+  return { weekday, minute: hour * 60 + minute };
 }
 
 function cutDay(date: LocalDate, zone: string): HalfHour[] {
@@ -22,7 +24,7 @@ function cutDay(date: LocalDate, zone: string): HalfHour[] {
   return Array.from({ length: length / SLOT_MINUTES }, (_, index) => {
     const elapsed = index * SLOT_MINUTES;
     const start = addMinutes(midnight, elapsed);
-    const minute = length === MINUTES_PER_DAY ? elapsed : minuteAt(start, zone);
+    const minute = length === MINUTES_PER_DAY ? elapsed : wallTimeAt(start, zone).minute;
     return { start, end: addMinutes(start, SLOT_MINUTES), weekday, minute };
   });
 }

@@ -18,6 +18,8 @@ create table bookings (
   payment_id uuid check (status <> 'confirmed' or payment_id is not null),
   paid_with payment_method,
   terms jsonb not null,
+  -- How many can play, the owner included.
+  capacity integer not null check (capacity > 0),
   version integer not null default 1,
   -- When its next reminder is due, if one is.
   remind_at timestamptz,
@@ -25,24 +27,28 @@ create table bookings (
   game_level game_level,
   game_note text,
   created_at timestamptz not null,
-  unique (club_id, id),
+  unique (club_id, ends_at, id),
   foreign key (club_id, owner_id) references club_memberships,
   foreign key (club_id, court_id) references courts (club_id, id),
   foreign key (club_id, coach_id) references coaches (club_id, id),
   foreign key (club_id, payment_id) references payments (club_id, id)
 );
 create index on bookings (owner_id, club_id, ends_at);
-create index on bookings (club_id, ends_at);
 create index on bookings (remind_at) where remind_at is not null;
 
 create table booking_guests (
+  -- Renewed when a friend leaves or comes back, so that it tells who came after whom.
   seq bigint not null generated always as identity,
   club_id uuid not null,
   booking_id uuid not null,
   user_id uuid not null,
   status guest_status not null,
+  share_paid boolean not null default false,
+  -- The booking's, so that a player's upcoming invites are found without reading their past.
+  ends_at timestamptz not null,
   primary key (booking_id, user_id),
-  foreign key (club_id, booking_id) references bookings (club_id, id),
+  foreign key (club_id, ends_at, booking_id) references bookings (club_id, ends_at, id)
+    on update cascade,
   foreign key (club_id, user_id) references club_memberships
 );
-create index on booking_guests (user_id, club_id);
+create index on booking_guests (user_id, club_id, ends_at);

@@ -1,0 +1,23 @@
+import { getAvailability } from '../services/availability/availability';
+import { listSuggestions } from '../services/availability/suggestions';
+import { cancelBooking, previewCancel } from '../services/bookings/cancel';
+import { createBooking } from '../services/bookings/create';
+import { addGuests, removeGuest, replyToInvite } from '../services/bookings/friends';
+import { searchMembers } from '../services/bookings/members';
+import { rescheduleBooking } from '../services/bookings/move';
+import { getBooking, listBookings } from '../services/bookings/read';
+
+export const bookingHandlers = {
+  getAvailability,
+  listSuggestions,
+  createBooking,
+  listBookings,
+  getBooking,
+  previewCancel,
+  cancelBooking,
+  rescheduleBooking,
+  searchMembers,
+  addGuests,
+  removeGuest,
+  replyToInvite,
+};
