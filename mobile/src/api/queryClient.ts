@@ -53,3 +53,15 @@ function keysOf(clubId: string, topic: Topic): QueryKey[] {
 export function refetchTopics(clubId: string, topics: readonly Topic[]) {
   for (const key of topics.flatMap((topic) => keysOf(clubId, topic))) void refetch(key);
 }
+
+/**
+ * Refetches after a refusal too, which often means that the screen was out of date. After an outage
+ * the reads would fail as well, and their toast would replace the write's Retry.
+ */
+export function refetchAfter<T>(write: Promise<T>, clubId: string, topics: readonly Topic[]) {
+  write.then(
+    () => refetchTopics(clubId, topics),
+    (error) => isRefusal(error) && refetchTopics(clubId, topics),
+  );
+  return write;
+}

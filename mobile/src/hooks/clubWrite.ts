@@ -1,12 +1,12 @@
 import type { Reply, Topic } from '@splitstep/shared/api/types';
-import { refetchTopics } from '../api/queryClient';
+import { refetchAfter } from '../api/queryClient';
 import { useClub } from './clubs';
 import { callClub, type ClubInput, type ClubRoute } from './reads';
 import { useWrite, type WriteOptions } from './write';
 
 /**
- * A write to the active club: `useClubWrite('cancelBooking', ['bookings', 'wallet'])`. The topics
- * are refetched after a failure too, since a refusal often means that the screen was out of date.
+ * A write to the active club, with the topics that it changes:
+ * `useClubWrite('cancelBooking', ['bookings', 'wallet'])`.
  */
 export function useClubWrite<N extends ClubRoute>(
   name: N,
@@ -15,7 +15,7 @@ export function useClubWrite<N extends ClubRoute>(
 ) {
   const clubId = useClub().id;
   return useWrite<ClubInput<N>, Reply<N>>(
-    (input) => callClub(clubId, name, input).finally(() => refetchTopics(clubId, changes)),
+    (input) => refetchAfter(callClub(clubId, name, input), clubId, changes),
     options,
   );
 }

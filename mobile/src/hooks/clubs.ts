@@ -49,8 +49,5 @@ export const useJoinClub = () =>
 export const useLeaveClub = () =>
   useWrite((request: Request<'leaveClub'>) => api('leaveClub', request), {
     handles: ['still_upcoming'],
-    onSuccess(_, { clubId }) {
-      changeMyClubs((clubs) => clubs.filter(({ id }) => id !== clubId));
-      queryClient.removeQueries({ queryKey: [clubId], type: 'inactive' });
-    },
+    onSuccess: (_, { clubId }) => changeMyClubs((clubs) => clubs.filter(({ id }) => id !== clubId)),
   });

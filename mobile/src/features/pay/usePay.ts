@@ -9,7 +9,7 @@ import {
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useStore } from 'zustand';
 import { isRefusal } from '../../api/failure';
-import { refetchTopics } from '../../api/queryClient';
+import { refetchAfter, refetchTopics } from '../../api/queryClient';
 import { showToast } from '../../components/toast';
 import { recoverReceipts, useAcceptsCard } from '../../hooks/checkout';
 import { useClub } from '../../hooks/clubs';
@@ -73,11 +73,13 @@ export function usePay<Reserved extends Checkout | undefined>(purchase: PayOptio
   const wallet = useWallet().data;
   const [pickedKey, setPickedKey] = useState<string>();
 
-  const refetch = () => refetchTopics(clubId, ['wallet', ...changes]);
+  const topics: Topic[] = ['wallet', ...changes];
+  const refetch = () => refetchTopics(clubId, topics);
   const flow = useFlow(JSON.stringify([clubId, item]), resume ?? undefined, refetch);
   const { hold, unanswered, setback, isBusy, isDone } = useStore(flow.store);
 
-  const write = useWrite((attempt: Attempt) => flow.confirm(attempt).finally(refetch), {
+  const confirm = (attempt: Attempt) => refetchAfter(flow.confirm(attempt), clubId, topics);
+  const write = useWrite(confirm, {
     handles,
     onSuccess(isBought) {
       const outcome = flow.store.getState();
