@@ -52,3 +52,14 @@ create table booking_guests (
   foreign key (club_id, user_id) references club_memberships
 );
 create index on booking_guests (user_id, club_id, ends_at);
+
+-- A closure claims whatever of its time no program's session, or earlier closure, has.
+create table closures (
+  id uuid primary key default gen_random_uuid(),
+  club_id uuid not null references clubs,
+  court_ids uuid[] not null,
+  starts_at timestamptz not null,
+  ends_at timestamptz not null check (ends_at > starts_at),
+  reason text not null
+);
+create index on closures (club_id, ends_at);
