@@ -61,7 +61,7 @@ const dark: Palette = {
 };
 
 /** Behind initials, which are always drawn in `shell`. */
-export const avatarTints = ['#CFE8D8', '#F3E3B5', '#D6E1F5', '#F5D9D0', '#E3DAF2', '#CDE9EC'];
+export const avatarTints = ['#CFE8D8', '#F3E3B5', '#D6E1F5', '#F7D3C6', '#E6D5F2'];
 
 /** Each weight is its own family: phones don't pick a bundled font by `fontWeight`. */
 export const fonts = {

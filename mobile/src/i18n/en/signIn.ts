@@ -1,10 +1,10 @@
 export const signIn = {
   email: {
     title: 'Your court is three taps away',
-    message: 'Book, bring your friends and keep up with your club.',
+    message: 'Book, bring friends and follow your club.',
     label: 'E-mail',
     placeholder: 'you@example.com',
-    hint: "New or returning, we'll send you a code. No password.",
+    hint: "No password needed: we'll send you a code.",
     notValid: 'Enter an address like you@example.com.',
     send: 'Send code',
   },

@@ -4,10 +4,10 @@ import type { signIn as english } from '../en/signIn';
 export const signIn: Translation<typeof english> = {
   email: {
     title: 'Tu pista, a tres toques',
-    message: 'Reserva, invita a tus amigos y sigue al día con tu club.',
+    message: 'Reserva, invita a tus amigos y sigue a tu club.',
     label: 'Correo electrónico',
     placeholder: 'tu@ejemplo.com',
-    hint: 'Te enviaremos un código, tengas cuenta o no. Sin contraseña.',
+    hint: 'Sin contraseña: te enviaremos un código.',
     notValid: 'Escribe una dirección como tu@ejemplo.com.',
     send: 'Enviar código',
   },

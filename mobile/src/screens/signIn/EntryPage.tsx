@@ -23,20 +23,18 @@ export function EntryPage({ overline, title, message, children }: EntryPageProps
       behavior="padding"
       style={[tw`flex-1 bg-hero`, { paddingTop: insets.top }]}
     >
-      <View style={tw`absolute inset-0 overflow-hidden`}>
-        <CourtLines width={620} style={tw`-right-64 top-12`} />
-      </View>
       <ScrollView
         ref={scroll}
         bounces={false}
         keyboardShouldPersistTaps="handled"
         // The keyboard shrinks the view: keep the form in it rather than the logo.
         onLayout={() => scroll.current?.scrollToEnd({ animated: false })}
-        contentContainerStyle={tw`column grow`}
+        contentContainerStyle={tw`grow overflow-hidden`}
       >
-        <View style={tw`grow justify-between gap-8 px-6 pb-7 pt-6`}>
+        <View style={tw`column grow justify-between gap-8 px-6 pb-7 pt-6`}>
           <Logo />
           <View style={tw`gap-2`}>
+            <CourtLines withBall width={480} style={tw`-right-48 -top-87`} />
             <Text variant="overline" color="accent">
               {overline}
             </Text>
@@ -48,7 +46,7 @@ export function EntryPage({ overline, title, message, children }: EntryPageProps
         </View>
         <View
           style={[
-            tw`gap-4 rounded-t-sheet bg-card px-6 pt-6`,
+            tw`column gap-4 rounded-t-sheet bg-card px-6 pt-6`,
             { paddingBottom: Math.max(insets.bottom, 24) },
           ]}
         >
