@@ -10,3 +10,7 @@ export function mergeLines(lines: CartLine[]): CartLine[] {
 
 export const totalOf = (lines: { qty: number; price: number }[]): number =>
   sum(lines.map(({ qty, price }) => qty * price));
+
+/** "Club tee, Overgrips" */
+export const nameLines = (lines: { name: string }[]): string =>
+  [...new Set(lines.map(({ name }) => name))].join(', ');

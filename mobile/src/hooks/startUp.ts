@@ -3,6 +3,7 @@ import { connectApi, credentials } from '../api/client';
 import { keepCacheStored, restoreCache } from '../api/offlineCache';
 import { watchReachability } from '../api/reachability';
 import type { Services } from '../ports/services';
+import { useCarts } from '../stores/carts';
 import { useServerClock } from '../stores/serverClock';
 import { endSession, useSession } from '../stores/session';
 import { loadMyClubs } from './account';
@@ -21,6 +22,7 @@ async function restore(services: Services) {
     connectApi(services).catch(report),
     useSession.persist.rehydrate(),
     useServerClock.persist.rehydrate(),
+    useCarts.persist.rehydrate(),
   ]);
   await restoreSession().catch(report);
   await restoreCache().catch(report);

@@ -2,7 +2,7 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { refuse } from '@splitstep/shared/api/errors';
 import type { CartLine, Input, Order, Reply } from '@splitstep/shared/api/types';
 import { MAX_LINE_QUANTITY } from '@splitstep/shared/api/values';
-import { mergeLines, totalOf } from '@splitstep/shared/rules/cart';
+import { mergeLines, nameLines, totalOf } from '@splitstep/shared/rules/cart';
 import { lockMember } from '../clubs/membership';
 import { requireFeature } from '../clubs/setup';
 import type { MemberContext, PlayerContext } from '../core/context';
@@ -61,7 +61,7 @@ export function createOrder(
     const checkout = await openCheckout(tx, {
       kind: 'order',
       subjectId: order.id,
-      label: [...new Set(lines.map(({ name }) => name))].join(', '),
+      label: nameLines(lines),
       amount: order.total,
     });
     await holdStock(tx, order, checkout.expiresAt);

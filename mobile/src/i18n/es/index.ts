@@ -6,3 +6,7 @@ export { shell } from './shell';
 export { signIn } from './signIn';
 export { clubs } from './clubs';
 export { me } from './me';
+export { wallet } from './wallet';
+export { packs } from './packs';
+export { plans } from './plans';
+export { shop } from './shop';

@@ -1,0 +1,1 @@
+export { PacksOnSaleScreen as default } from '../../../src/screens/wallet/PacksOnSaleScreen';

@@ -1,0 +1,3 @@
+import { itemsOf, useClubQuery } from './reads';
+
+export const useProducts = () => useClubQuery('products', 'listProducts', {}, { select: itemsOf });

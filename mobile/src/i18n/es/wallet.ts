@@ -1,0 +1,71 @@
+import type { Translation } from '@splitstep/shared/i18n/translation';
+import type { wallet as english } from '../en/wallet';
+
+export const wallet: Translation<typeof english> = {
+  title: 'Monedero',
+  summary: 'Saldo, bonos y membresías',
+  creditAt: 'Saldo en {{club}}',
+  topUp: {
+    action: 'Recargar',
+    title: 'Recargar saldo',
+    amount: 'Importe',
+    other: 'Otro importe ({{currency}})',
+    notValid: 'Escribe un importe entre {{min}} y {{max}}.',
+    policy: 'El saldo solo se puede gastar en {{club}}.',
+    done: 'Has añadido {{amount}} a tu saldo',
+  },
+  activity: {
+    title: 'Movimientos',
+    seeAll: 'Ver todos los movimientos',
+    emptyTitle: 'Aún no hay movimientos',
+    emptyMessage: 'Aquí verás tus recargas, tus reembolsos y lo que pagues con saldo.',
+    deskAdded: 'Añadido en recepción',
+    deskTaken: 'Descontado en recepción',
+    refund: 'Reembolso · {{label}}',
+    forPlay: 'para el {{date}}, {{time}}',
+  },
+  purchase: {
+    topup: 'Recarga',
+    move: 'Cambio de hora · {{label}}',
+    share: 'Tu parte · {{label}}',
+    renewal: 'Renovación · {{label}}',
+  },
+  payments: {
+    title: 'Pagos',
+    summary: 'Recibos y reembolsos',
+    emptyTitle: 'Aún no hay pagos',
+    emptyMessage: 'Aquí tendrás el recibo de todo lo que pagues en este club.',
+    refunded: 'Reembolsado',
+    partlyRefunded: '{{amount}} devueltos',
+    openBooking: 'Ver reserva',
+    openProgram: 'Ver programa',
+    openOrder: 'Ver pedido',
+  },
+  receipt: {
+    title: 'Recibo',
+    paid: 'Pagado',
+    method: 'Método',
+    date: 'Fecha',
+    reference: 'Referencia',
+    methods: {
+      card: 'Tarjeta',
+      credit: 'Saldo del club',
+      pack: 'Bono',
+      membership: 'Membresía',
+    },
+    refunds: 'Reembolsos',
+    refundedTo: {
+      card: 'Devuelto a tu tarjeta',
+      credit: 'Devuelto como saldo',
+      pack: 'Devuelta a tu bono',
+    },
+    refundPending: 'De camino a tu tarjeta',
+    reasons: {
+      cancelled: 'Cancelación',
+      moved: 'Cambio a una hora más barata',
+      share: 'Un amigo pagó su parte',
+      club: 'Reembolsado por el club',
+      unfulfilled: 'No se pudo completar',
+    },
+  },
+};

@@ -1,0 +1,31 @@
+export function OrderScreen() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const query = useOrder(useLocalSearchParams<{ id: string }>().id);
+  return (
+    <Screen title={t('shop.orders.receipt')}>
+      <QueryView query={query} skeleton={<ListSkeleton hero />}>
+        {(order) => (
+          <>
+            <PickupCard order={order} />
+            <Section title={t('shop.orders.contents')}>
+              <ListCard>
+                {order.lines.map(({ sku, name, label, qty, price, imageUrl }) => (
+                  <ListRow
+                    key={sku}
+                    leading={<ProductPicture url={imageUrl} size={48} />}
+                    title={name}
+                    subtitle={dotted(label, `${qty} × ${format.money(price)}`)}
+                    trailing={format.money(qty * price)}
+                  />
+                ))}
+                <TotalRow lines={order.lines} />
+              </ListCard>
+            </Section>
+            {order.payment && <Receipt payment={order.payment} />}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

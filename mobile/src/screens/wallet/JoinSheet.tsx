@@ -1,0 +1,27 @@
+interface JoinSheetProps {
+  plan: MembershipPlan;
+  onClose: () => void;
+}
+
+export function JoinSheet({ plan: { id, name, price, period }, onClose }: JoinSheetProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const shortDate = useShortDate();
+  const acceptsCard = useAcceptsCard();
+  const reserve = useReserve('subscribe');
+  const date = shortDate(firstRenewal(period, format.localDate(useNow())));
+  return (
+    <PaySheet
+      title={name}
+      subtitle={t(`plans.priceEach.${period}`, { price: format.money(price) })}
+      policy={t(acceptsCard ? 'plans.policyCard' : 'plans.policyCredit', { date })}
+      bill={plainBill('subscription', price)}
+      reserve={() => reserve({ planId: id })}
+      onPaid={() => {
+        showToast({ message: t('plans.joined', { name }) });
+        router.dismissTo('/wallet');
+      }}
+      onClose={onClose}
+    />
+  );
+}

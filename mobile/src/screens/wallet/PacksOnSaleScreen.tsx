@@ -1,0 +1,17 @@
+export function PacksOnSaleScreen() {
+  const { t } = useTranslation();
+  const query = usePackProducts();
+  return (
+    <Screen title={t('packs.title')}>
+      <QueryView query={query} skeleton={<CardsSkeleton />}>
+        {(products) =>
+          products.length > 0 ? (
+            products.map((product) => <PackOffer key={product.id} product={product} />)
+          ) : (
+            <EmptyState icon="ticket-outline" title={t('packs.noneTitle')} message={t('packs.noneMessage')} />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}
