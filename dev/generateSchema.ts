@@ -15,9 +15,11 @@ const columns = {
   'coaches.hours': 'ColumnType<WeeklyRange[] | null, string | null, string | null>',
   'coaches.sports': 'Sport[]',
   'courts.peak': json("Court['peak']"),
+  'enrollments.terms': json('Terms'),
   'notifications.notice': json('Notice'),
   'orders.lines': json("Order['lines']"),
   'plans.includes': 'BookingType[]',
+  'programs.weekly': json('WeeklyRange[]'),
   'subscriptions.includes': 'BookingType[]',
 };
 

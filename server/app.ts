@@ -14,7 +14,7 @@ import type { ServerContext } from './services/core/context';
 
 export interface ServerOptions extends Pick<
   ServerContext,
-  'clock' | 'mailer' | 'gateway' | 'log' | 'supportEmail'
+  'clock' | 'mailer' | 'pushSender' | 'gateway' | 'log' | 'supportEmail'
 > {
   databaseUrl: string;
   jwtSecret: string;

@@ -1,11 +1,15 @@
 import { atPresent, type ServerContext } from '../services/core/context';
 import type { Jobs } from '../services/core/jobs';
+import { pushWorker, sendNoticeMail } from '../services/notifications/delivery';
 import { sendCardRefund } from '../services/payments/refunds';
 
 type Workers = { [Name in keyof Jobs]: (ctx: ServerContext, job: Jobs[Name]) => Promise<void> };
 
 const workers: Workers = {
   mail: (ctx, mail) => ctx.mailer.send(mail),
+  noticeMail: sendNoticeMail,
+  push: pushWorker('push'),
+  bulkPush: pushWorker('bulkPush'),
   cardRefund: sendCardRefund,
 };
 
@@ -21,7 +25,9 @@ export async function runJobs<Name extends keyof Jobs>(
   ctx: ServerContext,
   name: Name,
 ): Promise<boolean> {
-  const jobs = await ctx.queue.fetch<Jobs[Name]>(name, { batchSize: BATCH_SIZE });
+  // One at a time, or urgent pushes would wait behind these inside the gateway.
+  const batchSize = name === 'bulkPush' ? 1 : BATCH_SIZE;
+  const jobs = await ctx.queue.fetch<Jobs[Name]>(name, { batchSize });
   await Promise.all(
     jobs.map(async ({ id, data }) => {
       try {

@@ -5,6 +5,9 @@ import { forgetPastClaims } from '../services/claims/claims';
 import { atPresent, type ServerContext } from '../services/core/context';
 import { forgetOldReplies } from '../services/core/idempotency';
 import { sweepEach } from '../services/core/sweep';
+import { forgetOldNotifications } from '../services/notifications/inbox';
+import { sendReminders } from '../services/notifications/reminders';
+import { expireOffers } from '../services/programs/queue';
 import { releaseLapsedCheckouts } from '../services/settlement/release';
 
 type Sweep = (ctx: ServerContext) => Promise<void>;
@@ -13,6 +16,8 @@ type Sweep = (ctx: ServerContext) => Promise<void>;
 const deadlines: Sweep[] = [
   // First, so that what comes after sees what these have freed.
   releaseLapsedCheckouts,
+  expireOffers,
+  sendReminders,
 ];
 
 const housekeeping: Sweep[] = [
@@ -20,6 +25,7 @@ const housekeeping: Sweep[] = [
   forgetOldAttempts,
   forgetOldReplies,
   forgetPastClaims,
+  forgetOldNotifications,
   endIdleSessions,
 ];
 

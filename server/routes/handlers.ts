@@ -4,6 +4,8 @@ import { checkoutHandlers } from './checkouts';
 import { clubHandlers } from './clubs';
 import type { Handlers } from './handler';
 import { getHealth } from './health';
+import { notificationHandlers } from './notifications';
+import { programHandlers } from './programs';
 import { shopHandlers } from './shop';
 import { getOpenApi } from './openApi';
 import { walletHandlers } from './wallet';
@@ -17,4 +19,6 @@ export const handlers: Partial<Handlers> = {
   ...checkoutHandlers,
   ...walletHandlers,
   ...shopHandlers,
+  ...programHandlers,
+  ...notificationHandlers,
 };

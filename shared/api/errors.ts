@@ -64,6 +64,10 @@ export const errorStatus = {
   already_enrolled: 409,
   offer_not_open: 409,
   enrollment_not_active: 409,
+  unknown_program: 404,
+  program_over: 409,
+  not_a_league: 422,
+  standings_not_valid: 422,
 } as const;
 
 export type ErrorCode = keyof typeof errorStatus;

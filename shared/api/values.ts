@@ -25,5 +25,9 @@ export const MAX_AMOUNT = 1_000_000_000;
 export const EMAIL_PATTERN = /^[\w.!#$%&'*+/=?^`{|}~-]+@[\p{L}\d-]+(\.[\p{L}\d-]+)+$/u;
 export const PHONE_PATTERN = /^\+?[ ().-]{0,3}(\d[ ().-]{0,3}){6,15}$/;
 
+/** The app's bundle id, which Apple needs on every push, and its Android channel. */
+export const APP_ID = 'app.splitstep';
+export const PUSH_CHANNEL = 'club';
+
 export const LIVE_BEAT_SECONDS = 20;
 export const liveCloseCodes = { unauthenticated: 4401, notAMember: 4403, overLimit: 4429 } as const;

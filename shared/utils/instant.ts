@@ -21,3 +21,5 @@ export const minutesBetween = (from: Instant, to: Instant): number =>
   (Date.parse(to) - Date.parse(from)) / MS_PER_MINUTE;
 
 export const overlaps = (a: TimeRange, b: TimeRange): boolean => a.start < b.end && b.start < a.end;
+
+export const earlier = (a: Instant, b: Instant): Instant => (a < b ? a : b);

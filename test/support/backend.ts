@@ -11,6 +11,7 @@ import { atPresent } from '../../server/services/core/context';
 import { createClock } from '../standIns/clock';
 import { createLocalProcessor } from '../standIns/localProcessor';
 import { serveProcessor } from '../standIns/processorServer';
+import { createRecordingPushSender } from '../standIns/recordingPushSender';
 import { startSmtpCatcher } from '../standIns/smtpCatcher';
 import { createScratchDatabase } from './scratchDatabase';
 
@@ -26,6 +27,7 @@ export type Backend = Awaited<ReturnType<typeof startBackend>>;
 export async function startBackend(overrides: Partial<ServerOptions> = {}) {
   const clock = createClock(START);
   const processor = createLocalProcessor();
+  const push = createRecordingPushSender();
   const [database, smtp, billing] = await Promise.all([
     createScratchDatabase(),
     startSmtpCatcher(),
@@ -40,6 +42,7 @@ export async function startBackend(overrides: Partial<ServerOptions> = {}) {
     port: 0,
     clock,
     gateway: processor.gateway,
+    pushSender: push.sender,
     mailer: createSmtpMailer(smtp.url, 'Splitstep <hello@splitstep.test>'),
     log: createLog({ write: (line) => logLines.push(line) }),
     ...overrides,
@@ -83,6 +86,7 @@ export async function startBackend(overrides: Partial<ServerOptions> = {}) {
     processor,
     smtp,
     logLines,
+    push,
     addServer,
     catchUp,
     /** Moves the clock by a duration or to an instant, and catches up. */
@@ -96,6 +100,7 @@ export async function startBackend(overrides: Partial<ServerOptions> = {}) {
       clock.set(START);
       processor.reset();
       smtp.setDown(false);
+      push.setDown(false);
       const crashes = logLines.splice(0).filter((line) => /"(request|sweep) failed"/.test(line));
       if (crashes.length > 0) throw new Error(crashes.slice(0, 3).join(''));
     },

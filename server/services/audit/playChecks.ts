@@ -13,4 +13,18 @@ export const playChecks: Check[] = [
         then count(*) filter (where method = 'pack' and refunded = 0) <> 1
         else sum(net) is distinct from price end`,
   },
+  {
+    problem: 'A program has more players than places',
+    faults: sql`select programs.club_id, programs.id
+      from programs join enrollments on program_id = programs.id and status = 'enrolled'
+      group by programs.id having count(*) > capacity`,
+  },
+  {
+    problem: "An enrolled player's payment was refunded, or was for something else",
+    faults: sql`select enrollments.club_id, enrollments.id
+      from enrollments join payments on payments.id = payment_id
+        join checkouts on checkouts.id = checkout_id
+      where enrollments.status = 'enrolled'
+        and (refunded > 0 or subject_id <> program_id or payments.user_id <> enrollments.user_id)`,
+  },
 ];

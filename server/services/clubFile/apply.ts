@@ -8,6 +8,7 @@ import { stopRetiredRenewals } from '../plans/autoRenew';
 import { describeChanges, takeSnapshot } from './changes';
 import { claimNewGround, liftClaims } from './ground';
 import { ClubFileError, type Objection } from './mistakes';
+import { applyPrograms } from './programs';
 import { readClubFile, type ReadFile } from './read';
 import { clubRow, saveClub } from './save';
 import type { ClubFile } from './schema';
@@ -77,7 +78,9 @@ async function apply(outer: Tx, read: ReadFile): Promise<Applied> {
   await saveClub(before, file);
   const tx = { ...outer, club: await loadClub(outer, club.id) };
   const lifted = await liftClaims(tx, takenTime);
+  const programs = await applyPrograms(tx, file);
   const objections = [
+    ...programs.objections,
     ...(await checkCurrency(before, file)),
     ...findStranded(takenTime, club, tx.club),
     ...(await claimNewGround(tx, lifted, takenTime)),
@@ -86,7 +89,10 @@ async function apply(outer: Tx, read: ReadFile): Promise<Applied> {
 
   await stopRetiredRenewals(tx);
   tellClub(tx, club.id, 'club');
-  const changes = describeChanges(snapshot, await takeSnapshot(tx, club.id));
+  const changes = [
+    ...describeChanges(snapshot, await takeSnapshot(tx, club.id)),
+    ...programs.changes,
+  ];
   return { clubId: club.id, changes: isNew ? [`Added club ${file.slug}`, ...changes] : changes };
 }
 

@@ -8,6 +8,7 @@ import type { Database } from '../../database/connection';
 import type { Clock } from '../../ports/clock';
 import type { Mailer } from '../../ports/mailer';
 import type { PaymentGateway } from '../../ports/paymentGateway';
+import type { PushSender } from '../../ports/pushSender';
 
 /** A club as it stands, with its retired courts and coaches too, which old bookings name. */
 export interface ClubSetup extends Omit<Club, 'acceptsCard'> {
@@ -39,6 +40,8 @@ export interface PlayerContext extends ClubContext {
 export interface ServerContext extends Context {
   pool: pg.Pool;
   mailer: Mailer;
+  /** Without one, notifications go to the inbox and by mail alone. */
+  pushSender?: PushSender;
   secret: KeyObject;
   supportEmail: string;
 }

@@ -2,9 +2,16 @@ import { CompiledQuery } from 'kysely';
 import type { Mail } from '../../ports/mailer';
 import type { Tx } from './transaction';
 
+interface PushJob {
+  deliveries: { notificationId: string; sessionId: string }[];
+}
+
 /** Work for the outside world, by queue. Every job is retried, so it must be safe to run twice. */
 export interface Jobs {
   mail: Mail;
+  noticeMail: { notificationId: string };
+  push: PushJob;
+  bulkPush: PushJob;
   cardRefund: { refundId: string };
 }
 

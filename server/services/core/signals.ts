@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { LiveEvent, SlotChange, Topic } from '@splitstep/shared/api/types';
+import { inBatches } from '@splitstep/shared/utils/batches';
 import type { Database } from '../../database/connection';
 
 export const SIGNAL_CHANNEL = 'splitstep';
@@ -24,13 +25,6 @@ export interface Signalling {
 const MAX_PAYLOAD = 7900;
 const IDS_PER_SIGNAL = 150;
 
-function inBatches(ids: string[]): string[][] {
-  const batches = [];
-  for (let at = 0; at < ids.length; at += IDS_PER_SIGNAL)
-    batches.push(ids.slice(at, at + IDS_PER_SIGNAL));
-  return batches;
-}
-
 /** Has every open app at the club refetch these topics. */
 export function tellClub(tx: Signalling, clubId: string, ...topics: Topic[]): void {
   tx.signals.push({ event: { type: 'changed', clubId, topics } });
@@ -43,13 +37,13 @@ export function tellPlayers(
   players: string[],
   ...topics: Topic[]
 ): void {
-  for (const userIds of inBatches(players)) {
+  for (const userIds of inBatches(players, IDS_PER_SIGNAL)) {
     tx.signals.push({ event: { type: 'changed', clubId, topics }, userIds });
   }
 }
 
 export function tellGrids(tx: Signalling, clubId: string, change: SlotChange): void {
-  for (const resourceIds of inBatches(change.resourceIds)) {
+  for (const resourceIds of inBatches(change.resourceIds, IDS_PER_SIGNAL)) {
     tx.signals.push({ event: { type: 'slots', clubId, changes: [{ ...change, resourceIds }] } });
   }
 }

@@ -5,6 +5,7 @@ import { moveSeller } from '../bookings/move';
 import type { Seller } from '../payments/seller';
 import { renewalSeller } from '../plans/renewal';
 import { subscriptionSeller } from '../plans/sale';
+import { enrollmentSeller } from '../programs/enroll';
 import { orderSeller } from '../shop/sale';
 import { topUpSeller } from '../wallet/topUps';
 
@@ -15,5 +16,6 @@ export const sellers = {
   pack: packSeller,
   subscription: subscriptionSeller,
   renewal: renewalSeller,
+  enrollment: enrollmentSeller,
   topup: topUpSeller,
 } as Record<CheckoutKind, Seller>;

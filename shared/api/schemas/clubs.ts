@@ -3,7 +3,7 @@ import { MAX_SEARCH_LENGTH } from '../values';
 import { amount, id, instant, line, listOf, nothing, searchQuery, sport } from './common';
 
 /** Days run from 1 (Monday) to 7. Times are minutes after midnight; `to` may pass 1440. */
-const weeklyRange = z.object({ days: z.array(z.int()), from: z.int(), to: z.int() });
+export const weeklyRange = z.object({ days: z.array(z.int()), from: z.int(), to: z.int() });
 
 const features = z.object({
   lessons: z.boolean(),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { checkout, expectedRefund, refundQuote } from './checkouts';
+import { weeklyRange } from './clubs';
 import { amount, id, instant, listOf, localDate, nothing, sport } from './common';
 
 const enrollment = z.object({
@@ -28,6 +29,10 @@ const program = z.object({
   description: z.string(),
   start: localDate,
   end: localDate,
+  weekly: z.array(weeklyRange),
+  /** The start of its first session, to which refunds are measured, and the end of its last. */
+  startsAt: instant,
+  endsAt: instant,
   capacity: z.int(),
   price: amount,
   /** Closed once its last session has started, or when the club no longer offers it. */

@@ -69,4 +69,8 @@ export const errors = {
   already_enrolled: 'You already have a place or are on the waitlist.',
   offer_not_open: 'This offer is no longer open.',
   enrollment_not_active: "You're no longer in this program.",
+  unknown_program: 'This club has no program with the key {{key}}.',
+  program_over: 'This program has already ended or been cancelled.',
+  not_a_league: 'Only a league has standings.',
+  standings_not_valid: 'The standings were not changed.\n{{problems}}',
 };

@@ -71,4 +71,8 @@ export const errors: Translation<typeof english> = {
   already_enrolled: 'Ya tienes plaza o estás en la lista de espera.',
   offer_not_open: 'Esta oferta ya no está disponible.',
   enrollment_not_active: 'Ya no estás en este programa.',
+  unknown_program: 'Este club no tiene ningún programa con la clave {{key}}.',
+  program_over: 'Este programa ya ha terminado o se ha cancelado.',
+  not_a_league: 'Solo una liga tiene clasificación.',
+  standings_not_valid: 'La clasificación no ha cambiado.\n{{problems}}',
 };
