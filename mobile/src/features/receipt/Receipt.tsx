@@ -30,7 +30,9 @@ function RefundRow({ refund }: { refund: Refund }) {
   return (
     <ListRow
       icon={isPending ? 'time-outline' : 'arrow-undo-outline'}
-      title={t(isPending ? 'wallet.receipt.refundPending' : `wallet.receipt.refundedTo.${destination}`)}
+      title={t(
+        isPending ? 'wallet.receipt.refundPending' : `wallet.receipt.refundedTo.${destination}`,
+      )}
       subtitle={dotted(format.date(createdAt), t(`wallet.receipt.reasons.${reason}`))}
       trailing={destination === 'pack' ? t('pay.oneSession') : format.money(amount)}
     />

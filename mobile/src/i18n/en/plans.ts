@@ -20,7 +20,7 @@ export const plans = {
   policyCredit: 'Renews on {{date}} from your club credit. Switch auto-renew off at any time.',
   joined: 'Welcome to {{name}}',
   noneTitle: 'No memberships on sale',
-  noneMessage: "You can book at this club without one.",
+  noneMessage: 'You can book at this club without one.',
   active: 'Active',
   ending: 'Ending',
   pastDue: 'Past due',

@@ -20,7 +20,8 @@ export const plans: Translation<typeof english> = {
   join: 'Unirme · {{price}}',
   policyCard:
     'Se renueva el {{date}} con tu tarjeta guardada o, si no tienes, con tu saldo. Desactiva la renovación cuando quieras.',
-  policyCredit: 'Se renueva el {{date}} con tu saldo del club. Desactiva la renovación cuando quieras.',
+  policyCredit:
+    'Se renueva el {{date}} con tu saldo del club. Desactiva la renovación cuando quieras.',
   joined: 'Ya tienes {{name}}',
   noneTitle: 'No hay membresías a la venta',
   noneMessage: 'En este club puedes reservar sin membresía.',

@@ -1,3 +1,17 @@
+import { MAX_LINE_QUANTITY } from '@splitstep/shared/api/values';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconButton } from '../../components/IconButton';
+import { Notice } from '../../components/Notice';
+import { Stepper } from '../../components/Stepper';
+import { Text } from '../../components/Text';
+import { useTheme } from '../../constants/theme';
+import { useFormat } from '../../hooks/format';
+import { spoken } from '../../utils/text';
+import type { PricedLine } from './cartLines';
+import { ProductPicture } from './ProductPicture';
+import { describeStock } from './stockWords';
+
 interface CartRowProps {
   line: PricedLine;
   isShort: boolean;
@@ -25,7 +39,10 @@ export function CartRow({ line, isShort, onChange }: CartRowProps) {
           {stock !== null && <Text variant="label">{format.money(price * qty)}</Text>}
         </View>
         {isShort && (
-          <Notice tone="danger" message={stock === null ? t('shop.product.goneTitle') : describeStock(stock)} />
+          <Notice
+            tone="danger"
+            message={stock === null ? t('shop.product.goneTitle') : describeStock(stock)}
+          />
         )}
         <View style={tw`-mr-3 flex-row items-center justify-between`}>
           <Stepper

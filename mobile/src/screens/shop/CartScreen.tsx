@@ -1,3 +1,25 @@
+import { totalOf } from '@splitstep/shared/rules/cart';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { ListCard } from '../../components/ListCard';
+import { Notice } from '../../components/Notice';
+import { PaySheet } from '../../features/pay/PaySheet';
+import { plainBill } from '../../features/pay/plainBill';
+import { QueryView } from '../../features/status/QueryView';
+import { Screen } from '../../features/status/Screen';
+import { useCart } from '../../hooks/cart';
+import { useIsOffline } from '../../hooks/connection';
+import { useFormat } from '../../hooks/format';
+import { useProducts } from '../../hooks/products';
+import { dotted } from '../../utils/text';
+import { fallsShort, priceCart } from './cartLines';
+import { CartRow } from './CartRow';
+import { ShopEmptyState } from './ShopEmptyState';
+import { countItems } from './stockWords';
+import { TotalRow } from './TotalRow';
+
 export function CartScreen() {
   const { t } = useTranslation();
   const format = useFormat();
@@ -41,7 +63,10 @@ export function CartScreen() {
               <TotalRow lines={lines} />
             </ListCard>
           ) : (
-            <ShopEmptyState title={t('shop.cart.emptyTitle')} message={t('shop.cart.emptyMessage')} />
+            <ShopEmptyState
+              title={t('shop.cart.emptyTitle')}
+              message={t('shop.cart.emptyMessage')}
+            />
           )
         }
       </QueryView>

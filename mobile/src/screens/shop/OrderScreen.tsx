@@ -1,3 +1,19 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
+import { Section } from '../../components/Section';
+import { ListSkeleton } from '../../components/Skeleton';
+import { Receipt } from '../../features/receipt/Receipt';
+import { QueryView } from '../../features/status/QueryView';
+import { Screen } from '../../features/status/Screen';
+import { useFormat } from '../../hooks/format';
+import { useOrder } from '../../hooks/orders';
+import { dotted } from '../../utils/text';
+import { PickupCard } from './PickupCard';
+import { ProductPicture } from './ProductPicture';
+import { TotalRow } from './TotalRow';
+
 export function OrderScreen() {
   const { t } = useTranslation();
   const format = useFormat();

@@ -1,3 +1,7 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../components/ListRow';
+
 export function OrdersRow() {
   const { t } = useTranslation();
   return (

@@ -1,3 +1,21 @@
+import type { Order } from '@splitstep/shared/api/types';
+import { nameLines } from '@splitstep/shared/rules/cart';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../components/Badge';
+import { ListRow } from '../../components/ListRow';
+import { PagedList } from '../../components/PagedList';
+import type { Tone } from '../../components/tones';
+import { QueryView } from '../../features/status/QueryView';
+import { refreshScreen } from '../../features/status/refreshScreen';
+import { Screen } from '../../features/status/Screen';
+import { useFormat } from '../../hooks/format';
+import { useOrders } from '../../hooks/orders';
+import { useShortDate } from '../../hooks/shortDate';
+import { dotted, spoken } from '../../utils/text';
+import { ProductPicture } from './ProductPicture';
+import { ShopEmptyState } from './ShopEmptyState';
+
 const statusTones: Partial<Record<Order['status'], Tone>> = { paid: 'warning', ready: 'primary' };
 
 function OrderRow({ order }: { order: Order }) {
@@ -31,7 +49,12 @@ export function OrdersScreen() {
             items={orders}
             paging={query}
             renderRow={(order) => <OrderRow order={order} />}
-            empty={<ShopEmptyState title={t('shop.orders.emptyTitle')} message={t('shop.orders.emptyMessage')} />}
+            empty={
+              <ShopEmptyState
+                title={t('shop.orders.emptyTitle')}
+                message={t('shop.orders.emptyMessage')}
+              />
+            }
             onRefresh={refreshScreen}
           />
         )}

@@ -1,3 +1,8 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { useTheme } from '../../constants/theme';
+
 interface ProductPictureProps {
   url: string | null;
   /** For a thumbnail. Otherwise it is a square as wide as its parent. */

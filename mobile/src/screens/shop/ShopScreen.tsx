@@ -1,3 +1,12 @@
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+import { QueryView } from '../../features/status/QueryView';
+import { Screen } from '../../features/status/Screen';
+import { useClub } from '../../hooks/clubs';
+import { useProducts } from '../../hooks/products';
+import { CartBar } from './CartBar';
+import { ProductGrid, ProductGridSkeleton } from './ProductGrid';
+
 export function ShopScreen() {
   const { t } = useTranslation();
   const club = useClub();
@@ -12,7 +21,11 @@ export function ShopScreen() {
               <CartBar products={products} />
             </>
           ) : (
-            <EmptyState icon="bag-handle-outline" title={t('shop.emptyTitle')} message={t('shop.emptyMessage')} />
+            <EmptyState
+              icon="bag-handle-outline"
+              title={t('shop.emptyTitle')}
+              message={t('shop.emptyMessage')}
+            />
           )
         }
       </QueryView>

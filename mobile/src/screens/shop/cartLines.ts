@@ -10,7 +10,10 @@ export function priceCart(items: CartItem[], products: Product[]): PricedLine[] 
     variants.map((variant) => ({ ...variant, name, price, imageUrl })),
   );
   const gone = { label: '', price: 0, imageUrl: null, stock: null };
-  return items.map((item) => ({ ...item, ...(onSale.find(({ sku }) => sku === item.sku) ?? gone) }));
+  return items.map((item) => ({
+    ...item,
+    ...(onSale.find(({ sku }) => sku === item.sku) ?? gone),
+  }));
 }
 
 export const fallsShort = ({ qty, stock }: PricedLine): boolean => qty > (stock ?? 0);

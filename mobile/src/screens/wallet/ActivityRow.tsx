@@ -1,3 +1,11 @@
+import type { CreditEntry } from '@splitstep/shared/api/types';
+import { ListRow } from '../../components/ListRow';
+import { Text } from '../../components/Text';
+import { useFormat } from '../../hooks/format';
+import { useShortDate } from '../../hooks/shortDate';
+import { dotted } from '../../utils/text';
+import { usePurchaseWords } from './usePurchaseWords';
+
 export function ActivityRow({ entry }: { entry: CreditEntry }) {
   const format = useFormat();
   const shortDate = useShortDate();

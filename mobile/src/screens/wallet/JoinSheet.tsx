@@ -1,3 +1,16 @@
+import type { MembershipPlan } from '@splitstep/shared/api/types';
+import { firstRenewal } from '@splitstep/shared/rules/renewal';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '../../components/toast';
+import { PaySheet } from '../../features/pay/PaySheet';
+import { plainBill } from '../../features/pay/plainBill';
+import { useAcceptsCard } from '../../hooks/checkout';
+import { useFormat } from '../../hooks/format';
+import { useNow } from '../../hooks/now';
+import { useReserve } from '../../hooks/reserve';
+import { useShortDate } from '../../hooks/shortDate';
+
 interface JoinSheetProps {
   plan: MembershipPlan;
   onClose: () => void;

@@ -1,3 +1,6 @@
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+
 export function NoActivity({ compact }: { compact?: boolean }) {
   const { t } = useTranslation();
   return (

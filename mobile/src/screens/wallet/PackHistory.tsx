@@ -1,3 +1,17 @@
+import type { PackUse } from '@splitstep/shared/api/types';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
+import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { QueryView } from '../../features/status/QueryView';
+import { usePackUses } from '../../hooks/packs';
+import { useShortDate } from '../../hooks/shortDate';
+import { dotted } from '../../utils/text';
+import { usePurchaseWords } from './usePurchaseWords';
+
 function UseRow({ change, createdAt, purchase }: PackUse) {
   const { t } = useTranslation();
   const shortDate = useShortDate();
@@ -29,7 +43,12 @@ export function PackHistory({ packId }: { packId: string }) {
         {(uses) => (
           <ListCard>
             {uses.length === 0 && (
-              <EmptyState compact icon="ticket-outline" title={t('packs.unusedTitle')} message={t('packs.unusedMessage')} />
+              <EmptyState
+                compact
+                icon="ticket-outline"
+                title={t('packs.unusedTitle')}
+                message={t('packs.unusedMessage')}
+              />
             )}
             {uses.map((use) => (
               <UseRow key={use.id} {...use} />

@@ -1,3 +1,21 @@
+import type { PackProduct } from '@splitstep/shared/api/types';
+import { sessionValue } from '@splitstep/shared/rules/paymentMethods';
+import { addDays } from '@splitstep/shared/utils/clubTime';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '../../components/toast';
+import { PaySheet } from '../../features/pay/PaySheet';
+import { plainBill } from '../../features/pay/plainBill';
+import { useClub } from '../../hooks/clubs';
+import { useIsOffline } from '../../hooks/connection';
+import { useFormat } from '../../hooks/format';
+import { useNow } from '../../hooks/now';
+import { useReserve } from '../../hooks/reserve';
+import { useShortDate } from '../../hooks/shortDate';
+import { dotted } from '../../utils/text';
+import { OfferCard } from './OfferCard';
+
 export function PackOffer({ product }: { product: PackProduct }) {
   const { t } = useTranslation();
   const format = useFormat();

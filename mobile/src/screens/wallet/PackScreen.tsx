@@ -1,3 +1,17 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { HeroCard } from '../../components/HeroCard';
+import { ListSkeleton } from '../../components/Skeleton';
+import { QueryView } from '../../features/status/QueryView';
+import { Screen } from '../../features/status/Screen';
+import { useFormat } from '../../hooks/format';
+import { useNow } from '../../hooks/now';
+import { useShortDate } from '../../hooks/shortDate';
+import { useWallet } from '../../hooks/wallet';
+import { PackHistory } from './PackHistory';
+
 export function PackScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -11,7 +25,9 @@ export function PackScreen() {
       title={pack?.name ?? t('packs.title')}
       footer={
         isValid &&
-        pack.remaining > 0 && <Button label={t('packs.book')} onPress={() => router.dismissTo('/book')} />
+        pack.remaining > 0 && (
+          <Button label={t('packs.book')} onPress={() => router.dismissTo('/book')} />
+        )
       }
     >
       <QueryView query={wallet} skeleton={<ListSkeleton hero />}>
@@ -21,7 +37,9 @@ export function PackScreen() {
               <HeroCard
                 overline={t(`common.bookingTypes.${pack.appliesTo}`)}
                 title={t('packs.leftOf', { remaining: pack.remaining, sessions: pack.sessions })}
-                subtitle={t(isValid ? 'packs.validUntil' : 'packs.expiredOn', { date: shortDate(pack.expiresAt) })}
+                subtitle={t(isValid ? 'packs.validUntil' : 'packs.expiredOn', {
+                  date: shortDate(pack.expiresAt),
+                })}
               />
               <PackHistory packId={pack.id} />
             </>

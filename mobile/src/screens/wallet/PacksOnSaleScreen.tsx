@@ -1,3 +1,11 @@
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+import { CardsSkeleton } from '../../components/Skeleton';
+import { QueryView } from '../../features/status/QueryView';
+import { Screen } from '../../features/status/Screen';
+import { usePackProducts } from '../../hooks/packs';
+import { PackOffer } from './PackOffer';
+
 export function PacksOnSaleScreen() {
   const { t } = useTranslation();
   const query = usePackProducts();
@@ -8,7 +16,11 @@ export function PacksOnSaleScreen() {
           products.length > 0 ? (
             products.map((product) => <PackOffer key={product.id} product={product} />)
           ) : (
-            <EmptyState icon="ticket-outline" title={t('packs.noneTitle')} message={t('packs.noneMessage')} />
+            <EmptyState
+              icon="ticket-outline"
+              title={t('packs.noneTitle')}
+              message={t('packs.noneMessage')}
+            />
           )
         }
       </QueryView>

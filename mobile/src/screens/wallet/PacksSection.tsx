@@ -1,3 +1,21 @@
+import type { Pack } from '@splitstep/shared/api/types';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { useTheme } from '../../constants/theme';
+import { useFormat } from '../../hooks/format';
+import { useNow } from '../../hooks/now';
+import { usePackProducts } from '../../hooks/packs';
+import { useShortDate } from '../../hooks/shortDate';
+import { spoken } from '../../utils/text';
+
 const openPack = ({ id }: Pack) => router.push(`/wallet/packs/${id}`);
 
 function PackCard({ pack }: { pack: Pack }) {
@@ -7,7 +25,11 @@ function PackCard({ pack }: { pack: Pack }) {
   const left = t('packs.left', { count: pack.remaining });
   const validity = t('packs.validUntil', { date: shortDate(pack.expiresAt) });
   return (
-    <Card spokenLabel={spoken(pack.name, left, validity)} onPress={() => openPack(pack)} style={tw`gap-2.5`}>
+    <Card
+      spokenLabel={spoken(pack.name, left, validity)}
+      onPress={() => openPack(pack)}
+      style={tw`gap-2.5`}
+    >
       <View style={tw`flex-row gap-3`}>
         <Text variant="label" style={tw`flex-1`}>
           {pack.name}
@@ -56,7 +78,12 @@ export function PacksSection({ packs }: { packs: Pack[] }) {
       )}
       {!hasAny && (
         <ListCard>
-          <ListRow icon="ticket-outline" title={buy.label} subtitle={t('packs.invitation')} onPress={buy.onPress} />
+          <ListRow
+            icon="ticket-outline"
+            title={buy.label}
+            subtitle={t('packs.invitation')}
+            onPress={buy.onPress}
+          />
         </ListCard>
       )}
     </Section>

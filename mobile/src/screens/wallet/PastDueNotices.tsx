@@ -1,3 +1,16 @@
+import type { MembershipSubscription } from '@splitstep/shared/api/types';
+import { PAST_DUE_DAYS } from '@splitstep/shared/rules/inclusion';
+import { addDays } from '@splitstep/shared/utils/clubTime';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { NoticeCard } from '../../components/NoticeCard';
+import { showToast } from '../../components/toast';
+import { PaySheet } from '../../features/pay/PaySheet';
+import { plainBill } from '../../features/pay/plainBill';
+import { useIsOffline } from '../../hooks/connection';
+import { useFormat } from '../../hooks/format';
+import { useReserve } from '../../hooks/reserve';
+
 /** Stays mounted once it is paid, so that its sheet can finish. */
 function PastDueNotice({ subscription }: { subscription: MembershipSubscription }) {
   const { t } = useTranslation();
@@ -13,7 +26,11 @@ function PastDueNotice({ subscription }: { subscription: MembershipSubscription 
         <NoticeCard
           title={t('plans.due.title', { name })}
           message={t('plans.due.message', { price: format.money(price), date: lastDay })}
-          action={{ label: t('plans.due.action'), disabled: isOffline, onPress: () => setIsPaying(true) }}
+          action={{
+            label: t('plans.due.action'),
+            disabled: isOffline,
+            onPress: () => setIsPaying(true),
+          }}
         />
       )}
       <PaySheet

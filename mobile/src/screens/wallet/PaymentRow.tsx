@@ -1,3 +1,16 @@
+import type { Payment, PaymentMethod } from '@splitstep/shared/api/types';
+import { netPaid } from '@splitstep/shared/rules/refund';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { IconName } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { Text } from '../../components/Text';
+import { useTheme } from '../../constants/theme';
+import { useFormat } from '../../hooks/format';
+import { useShortDate } from '../../hooks/shortDate';
+import { dotted, spoken } from '../../utils/text';
+import { usePurchaseWords } from './usePurchaseWords';
+
 const icons: Record<PaymentMethod, IconName> = {
   card: 'card-outline',
   credit: 'wallet-outline',

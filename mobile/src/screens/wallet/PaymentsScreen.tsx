@@ -1,3 +1,15 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+import { PagedList } from '../../components/PagedList';
+import { ListSkeleton } from '../../components/Skeleton';
+import { QueryView } from '../../features/status/QueryView';
+import { refreshScreen } from '../../features/status/refreshScreen';
+import { Screen } from '../../features/status/Screen';
+import { usePayments } from '../../hooks/wallet';
+import { PaymentRow } from './PaymentRow';
+import { ReceiptSheet } from './ReceiptSheet';
+
 export function PaymentsScreen() {
   const { t } = useTranslation();
   const query = usePayments();
@@ -10,7 +22,9 @@ export function PaymentsScreen() {
           <PagedList
             items={payments}
             paging={query}
-            renderRow={(payment) => <PaymentRow payment={payment} onPress={() => setOpenId(payment.id)} />}
+            renderRow={(payment) => (
+              <PaymentRow payment={payment} onPress={() => setOpenId(payment.id)} />
+            )}
             empty={
               <EmptyState
                 icon="receipt-outline"

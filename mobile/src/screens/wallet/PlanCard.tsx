@@ -1,4 +1,13 @@
-interface PlanCardProps extends Pick<ComponentProps<typeof OfferCard>, 'badge' | 'action' | 'children'> {
+import type { MembershipPlan } from '@splitstep/shared/api/types';
+import type { ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/format';
+import { OfferCard } from './OfferCard';
+
+interface PlanCardProps extends Pick<
+  ComponentProps<typeof OfferCard>,
+  'badge' | 'action' | 'children'
+> {
   plan: Omit<MembershipPlan, 'clubId'>;
 }
 

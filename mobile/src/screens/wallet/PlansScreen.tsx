@@ -1,3 +1,20 @@
+import type { MembershipPlan, MembershipSubscription } from '@splitstep/shared/api/types';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+import { Section } from '../../components/Section';
+import { CardsSkeleton } from '../../components/Skeleton';
+import { QueryView } from '../../features/status/QueryView';
+import { Screen } from '../../features/status/Screen';
+import { useIsOffline } from '../../hooks/connection';
+import { useFormat } from '../../hooks/format';
+import { usePlans } from '../../hooks/plans';
+import { useWallet } from '../../hooks/wallet';
+import { JoinSheet } from './JoinSheet';
+import { PastDueNotices } from './PastDueNotices';
+import { PlanCard } from './PlanCard';
+import { RenewalSwitch } from './RenewalSwitch';
+
 function standingOf({ status, autoRenew }: MembershipSubscription) {
   if (status === 'past_due') return { key: 'plans.pastDue', tone: 'warning' } as const;
   return autoRenew
@@ -37,7 +54,13 @@ function Plans({ plans }: { plans: MembershipPlan[] }) {
     ));
 
   if (own.length + offers.length === 0) {
-    return <EmptyState icon="ribbon-outline" title={t('plans.noneTitle')} message={t('plans.noneMessage')} />;
+    return (
+      <EmptyState
+        icon="ribbon-outline"
+        title={t('plans.noneTitle')}
+        message={t('plans.noneMessage')}
+      />
+    );
   }
   return (
     <>
@@ -49,7 +72,11 @@ function Plans({ plans }: { plans: MembershipPlan[] }) {
           ))}
         </Section>
       )}
-      {own.length > 0 && offers.length > 0 ? <Section title={t('plans.onSale')}>{offers}</Section> : offers}
+      {own.length > 0 && offers.length > 0 ? (
+        <Section title={t('plans.onSale')}>{offers}</Section>
+      ) : (
+        offers
+      )}
       {joining && <JoinSheet plan={joining} onClose={() => setJoining(undefined)} />}
     </>
   );

@@ -1,3 +1,13 @@
+import type { CheckoutKind, Payment } from '@splitstep/shared/api/types';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Sheet } from '../../components/Sheet';
+import { Receipt } from '../../features/receipt/Receipt';
+import { useClub } from '../../hooks/clubs';
+import { dotted } from '../../utils/text';
+import { usePurchaseWords } from './usePurchaseWords';
+
 const toBooking = { label: 'openBooking', path: 'bookings' } as const;
 const toProgram = { label: 'openProgram', path: 'programs' } as const;
 const toOrder = { label: 'openOrder', path: 'orders' } as const;

@@ -1,3 +1,12 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { ListCard } from '../../components/ListCard';
+import { Section } from '../../components/Section';
+import { QueryView } from '../../features/status/QueryView';
+import { useCreditEntries } from '../../hooks/wallet';
+import { ActivityRow } from './ActivityRow';
+import { NoActivity } from './NoActivity';
+
 const SHOWN = 3;
 
 export function RecentActivity() {

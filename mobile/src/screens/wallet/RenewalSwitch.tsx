@@ -1,3 +1,15 @@
+import type { MembershipSubscription } from '@splitstep/shared/api/types';
+import { addDays } from '@splitstep/shared/utils/clubTime';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../components/ListRow';
+import { SwitchRow } from '../../components/SwitchRow';
+import { useFormat } from '../../hooks/format';
+import { useUpdateSubscription } from '../../hooks/plans';
+import { useShortDate } from '../../hooks/shortDate';
+import { dotted, spoken } from '../../utils/text';
+import { StopRenewalSheet } from './StopRenewalSheet';
+
 interface RenewalSwitchProps {
   title: string;
   subscription: MembershipSubscription;
@@ -32,7 +44,11 @@ export function RenewalSwitch({ title, subscription }: RenewalSwitchProps) {
         onChange={(on) => (on ? update.mutate({ id, autoRenew: true }) : setIsAsking(true))}
       />
       {isAsking && (
-        <StopRenewalSheet subscription={subscription} lastDay={lastDay} onClose={() => setIsAsking(false)} />
+        <StopRenewalSheet
+          subscription={subscription}
+          lastDay={lastDay}
+          onClose={() => setIsAsking(false)}
+        />
       )}
     </>
   );

@@ -1,10 +1,27 @@
+import type { Booking, MembershipSubscription } from '@splitstep/shared/api/types';
+import { useTranslation } from 'react-i18next';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { DateBadge } from '../../components/DateBadge';
+import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { NoticeCard } from '../../components/NoticeCard';
+import { ListSkeleton } from '../../components/Skeleton';
+import { QueryView } from '../../features/status/QueryView';
+import { useFormat } from '../../hooks/format';
+import { useBookingsBeyondPlan, useUpdateSubscription } from '../../hooks/plans';
+import { dotted } from '../../utils/text';
+
 function LostBookings({ bookings }: { bookings: Booking[] }) {
   const { t } = useTranslation();
   const format = useFormat();
   if (bookings.length === 0) return <Notice message={t('plans.stop.nothingLost')} />;
   return (
     <>
-      <NoticeCard title={t('plans.stop.warning', { count: bookings.length })} message={t('plans.stop.warningWhen')} />
+      <NoticeCard
+        title={t('plans.stop.warning', { count: bookings.length })}
+        message={t('plans.stop.warningWhen')}
+      />
       <ListCard>
         {bookings.map(({ id, type, courtName, start, end }) => (
           <ListRow

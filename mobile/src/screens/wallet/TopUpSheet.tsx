@@ -1,3 +1,21 @@
+import { MAX_AMOUNT } from '@splitstep/shared/api/values';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChoiceGroup } from '../../components/ChoiceGroup';
+import { ChoiceTile } from '../../components/ChoiceTile';
+import { Notice } from '../../components/Notice';
+import { Sheet } from '../../components/Sheet';
+import { TextField } from '../../components/TextField';
+import { showToast } from '../../components/toast';
+import { PayButton } from '../../features/pay/PayButton';
+import { PaymentMethods } from '../../features/pay/PaymentMethods';
+import { plainBill } from '../../features/pay/plainBill';
+import { usePay } from '../../features/pay/usePay';
+import { useClub } from '../../hooks/clubs';
+import { useFormat } from '../../hooks/format';
+import { useReserve } from '../../hooks/reserve';
+import { readTypedAmount } from './topUpAmounts';
+
 interface TopUpSheetProps {
   suggestions: number[];
   onClose: () => void;

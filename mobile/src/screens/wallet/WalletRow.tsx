@@ -1,3 +1,9 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../components/ListRow';
+import { useFormat } from '../../hooks/format';
+import { useWallet } from '../../hooks/wallet';
+
 export function WalletRow() {
   const { t } = useTranslation();
   const format = useFormat();

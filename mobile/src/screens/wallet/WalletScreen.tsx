@@ -1,3 +1,17 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
+import { ListSkeleton } from '../../components/Skeleton';
+import { QueryView } from '../../features/status/QueryView';
+import { Screen } from '../../features/status/Screen';
+import { useWallet } from '../../hooks/wallet';
+import { Balance } from './Balance';
+import { MembershipSection } from './MembershipSection';
+import { PacksSection } from './PacksSection';
+import { PastDueNotices } from './PastDueNotices';
+import { RecentActivity } from './RecentActivity';
+
 export function WalletScreen() {
   const { t } = useTranslation();
   const wallet = useWallet();

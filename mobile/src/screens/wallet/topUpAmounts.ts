@@ -10,7 +10,8 @@ const USUAL_UNITS = 20;
 /** Round amounts, starting from an hour on the cheapest court, so that they suit any currency. */
 export function suggestTopUps(courts: { ratePerHour: number }[], currency: string): number[] {
   const rates = courts.map((court) => court.ratePerHour).filter((rate) => rate > 0);
-  const least = rates.length > 0 ? Math.min(...rates) : USUAL_UNITS * 10 ** currencyDecimals(currency);
+  const least =
+    rates.length > 0 ? Math.min(...rates) : USUAL_UNITS * 10 ** currencyDecimals(currency);
   return ROUND_AMOUNTS.filter((amount) => amount >= least).slice(0, SUGGESTIONS);
 }
 

@@ -1,0 +1,3 @@
+import { itemsOf, useClubQuery } from './reads';
+
+export const useCourts = () => useClubQuery('club', 'listCourts', {}, { select: itemsOf });
