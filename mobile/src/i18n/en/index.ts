@@ -1,4 +1,5 @@
 export { errors } from '@splitstep/shared/i18n/en/errors';
+export { notices } from '@splitstep/shared/i18n/en/notices';
 export { common } from './common';
 export { pay } from './pay';
 export { status } from './status';
@@ -10,3 +11,7 @@ export { wallet } from './wallet';
 export { packs } from './packs';
 export { plans } from './plans';
 export { shop } from './shop';
+export { programs } from './programs';
+export { notifications } from './notifications';
+export { deletion } from './deletion';
+export { legal } from './legal';

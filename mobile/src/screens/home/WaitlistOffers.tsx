@@ -1,0 +1,3 @@
+export function WaitlistOffers() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MyPrograms() {
+  return null;
+}
