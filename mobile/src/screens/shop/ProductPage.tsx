@@ -15,6 +15,7 @@ import { useTheme } from '../../constants/theme';
 import { Screen } from '../../features/status/Screen';
 import { useCart } from '../../hooks/cart';
 import { useFormat } from '../../hooks/format';
+import { haptics } from '../../utils/haptics';
 import { dotted } from '../../utils/text';
 import { ProductPicture } from './ProductPicture';
 import { describeStock, LOW_STOCK } from './stockWords';

@@ -1,3 +1,4 @@
+import { Image } from 'expo-image';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
