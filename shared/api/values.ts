@@ -9,6 +9,8 @@ export const SLOT_MINUTES = 30;
 export const DURATIONS = [30, 60, 90] as const;
 export const HOLD_MINUTES = 5;
 export const PAGE_SIZE = 30;
+/** Time between a deletion request and the erasure of personal data. */
+export const ERASURE_DELAY_DAYS = 30;
 
 export const CODE_LENGTH = 6;
 export const MAX_EMAIL_LENGTH = 254;
