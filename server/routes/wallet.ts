@@ -1,6 +1,7 @@
 import { listPackUses } from '../services/packs/packs';
 import { buyPack, listPackProducts } from '../services/packs/sale';
 import { updateSubscription } from '../services/plans/autoRenew';
+import { previewPlanEnd } from '../services/plans/planEnd';
 import { renewSubscription } from '../services/plans/renewal';
 import { listPlans, subscribe } from '../services/plans/sale';
 import { listCreditEntries, listPayments } from '../services/wallet/ledgers';
@@ -17,6 +18,7 @@ export const walletHandlers = {
   listPackUses,
   listPlans,
   subscribe,
+  previewPlanEnd,
   updateSubscription,
   renewSubscription,
 };

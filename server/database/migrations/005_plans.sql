@@ -31,9 +31,10 @@ create table subscriptions (
   bought_with payment_method not null,
   -- When it next has to be renewed, retried or ended.
   due_at timestamptz not null,
-  -- A charge to the saved card whose outcome is not recorded yet. It is repeated until it is.
+  -- The automatic renewal attempt whose outcome is not recorded yet. It is retried until it is.
   charging_checkout_id uuid,
-  charging_card text check ((charging_card is null) = (charging_checkout_id is null)),
+  -- The saved card that the attempt charges; null when it is paid from credit.
+  charging_card text check (charging_card is null or charging_checkout_id is not null),
   foreign key (club_id, charging_checkout_id) references checkouts (club_id, id),
   foreign key (club_id, user_id) references club_memberships,
   foreign key (club_id, plan_id) references plans (club_id, id)
