@@ -1,7 +1,56 @@
-import { clubPages, useClubPages } from './reads';
+import type { Booking, BookingDetail, Topic } from '@splitstep/shared/api/types';
+import { useMemo } from 'react';
+import { isRefusal } from '../api/failure';
+import { useClub } from './clubs';
+import { useClubWrite } from './clubWrite';
+import { useNow } from './now';
+import { callClub, clubPages, uncached, useClubPages, useClubQuery, type ClubInput } from './reads';
+
+/** `payments` and `checkout` are undefined until `getBooking` has loaded. */
+export type CachedBooking = Booking & Partial<BookingDetail>;
+
+/** The topics that claiming or releasing a slot invalidates. */
+export const SLOT_TOPICS: readonly Topic[] = ['bookings', 'availability'];
 
 export const upcomingBookingsQuery = (clubId: string) =>
   clubPages(clubId, 'bookings', 'listBookings', { when: 'upcoming' });
 
-export const useBookings = (when: 'upcoming' | 'past') =>
-  useClubPages('bookings', 'listBookings', { when });
+export const usePastBookings = () => useClubPages('bookings', 'listBookings', { when: 'past' });
+
+/** Filters by the current time, because the offline cache may hold bookings that have ended. */
+export function useUpcomingBookings() {
+  const query = useClubPages('bookings', 'listBookings', { when: 'upcoming' });
+  const now = useNow();
+  const data = useMemo(() => query.data?.filter(({ end }) => end > now), [query.data, now]);
+  return { ...query, data };
+}
+
+/** Merges in the cached upcoming list, so that a booking renders immediately and offline. */
+export function useBooking(id: string) {
+  const detail = useClubQuery('bookings', 'getBooking', { id });
+  const list = useUpcomingBookings();
+  const listedBooking = list.data?.find((booking) => booking.id === id);
+  const isListNewer = list.dataUpdatedAt > detail.dataUpdatedAt;
+  const mergedBooking = useMemo<CachedBooking | undefined>(
+    () => (listedBooking && isListNewer ? { ...detail.data, ...listedBooking } : detail.data),
+    [detail.data, listedBooking, isListNewer],
+  );
+  return { ...detail, data: isRefusal(detail.error, 'not_found') ? undefined : mergedBooking };
+}
+
+/** `reserve` callbacks for `usePay`. */
+export function useSlotHolds() {
+  const clubId = useClub().id;
+  return {
+    holdSlot: async (request: ClubInput<'createBooking'>) =>
+      (await callClub(clubId, 'createBooking', request)).checkout,
+    holdMove: async (request: ClubInput<'rescheduleBooking'>) =>
+      (await callClub(clubId, 'rescheduleBooking', request)).checkout,
+  };
+}
+
+export const useCancelPreview = (id: string) =>
+  useClubQuery('bookings', 'previewCancel', { id }, uncached);
+
+export const useCancelBooking = () =>
+  useClubWrite('cancelBooking', [...SLOT_TOPICS, 'wallet'], { handles: ['refund_changed'] });

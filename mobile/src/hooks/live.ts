@@ -1,24 +1,12 @@
-import type { LiveEvent, SlotChange } from '@splitstep/shared/api/types';
+import type { LiveEvent } from '@splitstep/shared/api/types';
 import { useEffect } from 'react';
 import { create } from 'zustand';
 import { openLiveChannel } from '../api/liveChannel';
 import { myKey, refetch, refetchTopics } from '../api/queryClient';
+import { patchCachedGrids } from './availability';
 import { useActiveClub } from './clubs';
 import { useIsInTouch } from './connection';
 import { useServices } from './services';
-
-type SlotListener = (clubId: string, changes: SlotChange[]) => void;
-
-const slotListeners = new Set<SlotListener>();
-
-/**
- * Hears each slot that is taken or freed, on any day, so that cached grids can be patched. While
- * nobody listens they are marked out of date instead. Returns a function that stops listening.
- */
-export function onSlotChanges(listener: SlotListener): () => void {
-  slotListeners.add(listener);
-  return () => slotListeners.delete(listener);
-}
 
 /** `connecting` is the quiet moment after a start, a club switch or a return to the app. */
 export const useLiveStatus = create<'connecting' | 'live' | 'reconnecting'>(() => 'connecting');
@@ -31,8 +19,7 @@ function applyEvent(clubId: string, event: LiveEvent) {
     case 'changed':
       return refetchTopics(event.clubId, event.topics);
     case 'slots':
-      if (slotListeners.size === 0) refetchTopics(event.clubId, ['availability']);
-      return slotListeners.forEach((listener) => listener(event.clubId, event.changes));
+      return patchCachedGrids(event.clubId, event.changes);
   }
 }
 

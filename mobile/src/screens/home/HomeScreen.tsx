@@ -2,16 +2,24 @@ import { Screen } from '../../features/status/Screen';
 import { useClub } from '../../hooks/clubs';
 import { Announcements } from './Announcements';
 import { ClubToday } from './ClubToday';
+import { HomeHero } from './HomeHero';
+import { LaterBookings } from './LaterBookings';
+import { OpenGamesSection } from './OpenGamesSection';
+import { PlayAgain } from './PlayAgain';
 import { ReminderNotices } from './ReminderNotices';
 import { WaitlistOffers } from './WaitlistOffers';
 
-/** Each section reads its own data, and draws nothing when it has nothing to show. */
+/** Each section loads its own data and renders nothing when it is empty. */
 export function HomeScreen() {
   const club = useClub();
   return (
     <Screen key={club.id}>
+      <HomeHero />
       <WaitlistOffers />
       <ReminderNotices />
+      <LaterBookings />
+      <PlayAgain />
+      <OpenGamesSection />
       <Announcements />
       <ClubToday />
     </Screen>

@@ -1,6 +1,7 @@
 import { Screen } from '../../features/status/Screen';
 import { AccountSection } from './AccountSection';
 import { ClubSection } from './ClubSection';
+import { MyBookings } from './MyBookings';
 import { MyPrograms } from './MyPrograms';
 import { ProfileCard } from './ProfileCard';
 
@@ -8,6 +9,7 @@ export function MeScreen() {
   return (
     <Screen>
       <ProfileCard />
+      <MyBookings />
       <MyPrograms />
       <ClubSection />
       <AccountSection />

@@ -1,0 +1,1 @@
+export { OpenGamesScreen as default } from '../src/screens/openGames/OpenGamesScreen';

@@ -1,0 +1,1 @@
+export { SlotAlertsScreen as default } from '../src/screens/slotAlerts/SlotAlertsScreen';

@@ -1,0 +1,36 @@
+export const ROW_HEIGHT = 48;
+export const GUTTER_WIDTH = 48;
+/** `ROW_HEIGHT` is fixed, so font scaling inside the grid is capped. */
+export const MAX_FONT_SCALE = 1.25;
+
+const RIGHT_MARGIN = 6;
+const MIN_COLUMN_WIDTH = 66;
+/** The visible fraction of the last column, which signals that the grid scrolls horizontally. */
+const PARTIAL_COLUMN = 0.5;
+const OVERSCAN_COLUMN_COUNT = 2;
+
+export type GridLayout = ReturnType<typeof computeGridLayout>;
+
+/** Returns the column width and the range of columns to render; `endColumnIndex` is exclusive. */
+export function computeGridLayout(
+  viewportWidth: number,
+  courtCount: number,
+  firstVisibleIndex: number,
+) {
+  const availableWidth = viewportWidth - GUTTER_WIDTH - RIGHT_MARGIN;
+  const columnCapacity = availableWidth / MIN_COLUMN_WIDTH;
+  const visibleColumns =
+    courtCount <= columnCapacity
+      ? courtCount
+      : Math.floor(columnCapacity - PARTIAL_COLUMN) + PARTIAL_COLUMN;
+  const columnWidth = Math.floor(availableWidth / visibleColumns);
+  const visibleCount = Math.ceil(visibleColumns);
+  const clampedIndex = Math.min(firstVisibleIndex, courtCount - visibleCount);
+  return {
+    viewportWidth,
+    columnWidth,
+    contentWidth: Math.max(viewportWidth, GUTTER_WIDTH + courtCount * columnWidth + RIGHT_MARGIN),
+    startColumnIndex: Math.max(0, clampedIndex - OVERSCAN_COLUMN_COUNT),
+    endColumnIndex: Math.min(courtCount, clampedIndex + visibleCount + OVERSCAN_COLUMN_COUNT),
+  };
+}

@@ -1,0 +1,56 @@
+import type { Translation } from '@splitstep/shared/i18n/translation';
+import type { book as english } from '../en/book';
+
+export const book: Translation<typeof english> = {
+  what: 'Qué reservar',
+  day: 'Día',
+  sport: 'Deporte',
+  segments: { court: 'Pistas', lesson: 'Clases', ballMachine: 'Lanzapelotas' },
+  noCourts: 'Este club aún no ha publicado sus pistas',
+  noCourtsHint: 'Los horarios libres aparecerán aquí en cuanto lo haga.',
+  noMachine: 'Ninguna pista tiene lanzapelotas todavía',
+  askAtDesk: 'Pregunta en la recepción del club.',
+  closedDay: 'El club cierra este día',
+  noTimes: 'No quedan horarios este día',
+  tryAnotherDay: 'Elige otro día arriba.',
+  lessonWith: 'Clase con {{coach}}',
+  dayParts: {
+    anyTime: 'Todo el día',
+    morning: 'Por la mañana',
+    afternoon: 'Tarde',
+    evening: 'Tarde-noche',
+  },
+  grid: {
+    label: 'Horarios de las pistas',
+    perSlot: 'por {{minutes}} min',
+    open: 'Libre',
+    current: 'Actual',
+    booking: 'Ocupada',
+    program: 'Programa',
+    closure: 'Cerrada',
+    tooFar: 'Abre más tarde',
+    you: 'Tú',
+    youPlus: 'Tú + {{guestCount}}',
+  },
+  sheet: {
+    duration: 'Duración',
+    notFree: 'No disponible',
+    courtIncluded: '{{sport}}, pista incluida',
+    nothingCharged: 'No se ha cobrado nada.',
+    pickAnother: 'Elegir otro horario',
+  },
+  policy: {
+    anyTime: 'Reembolso completo si cancelas antes de empezar.',
+    thenPart: 'Reembolso completo hasta {{hours}} h antes; después, el {{percent}} %.',
+    thenNothing: 'Reembolso completo hasta {{hours}} h antes; después, ninguno.',
+    latePart: 'Empieza en menos de {{hours}} h: al cancelar se devuelve el {{percent}} %.',
+    lateNothing: 'Empieza en menos de {{hours}} h: al cancelar no hay reembolso.',
+  },
+  coach: {
+    title: 'Reservar una clase',
+    rate: '{{amount}} la hora',
+    none: 'Aún no hay entrenadores',
+    gone: 'Esta persona ya no da clases',
+    dayOff: 'No hay clases este día',
+  },
+};
