@@ -5,7 +5,14 @@ import { createBooking } from '../services/bookings/create';
 import { addGuests, removeGuest, replyToInvite } from '../services/bookings/friends';
 import { searchMembers } from '../services/bookings/members';
 import { rescheduleBooking } from '../services/bookings/move';
+import { closeGame, joinOpenGame, listOpenGames, openGame } from '../services/bookings/openGames';
 import { getBooking, listBookings } from '../services/bookings/read';
+import { splitCost, takeShare } from '../services/bookings/shares';
+import {
+  createSlotAlert,
+  listSlotAlerts,
+  removeSlotAlert,
+} from '../services/slotAlerts/slotAlerts';
 
 export const bookingHandlers = {
   getAvailability,
@@ -20,4 +27,13 @@ export const bookingHandlers = {
   addGuests,
   removeGuest,
   replyToInvite,
+  splitCost,
+  takeShare,
+  openGame,
+  closeGame,
+  listOpenGames,
+  joinOpenGame,
+  listSlotAlerts,
+  createSlotAlert,
+  removeSlotAlert,
 };

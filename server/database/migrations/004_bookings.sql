@@ -35,6 +35,7 @@ create table bookings (
 );
 create index on bookings (owner_id, club_id, ends_at);
 create index on bookings (remind_at) where remind_at is not null;
+create index on bookings (club_id, starts_at) where game_level is not null;
 
 create table booking_guests (
   -- Renewed when a friend leaves or comes back, so that it tells who came after whom.
@@ -63,3 +64,41 @@ create table closures (
   reason text not null
 );
 create index on closures (club_id, ends_at);
+
+create table slot_alerts (
+  id uuid primary key default gen_random_uuid(),
+  club_id uuid not null,
+  user_id uuid not null,
+  sport sport not null,
+  starts_at timestamptz not null,
+  ends_at timestamptz not null check (ends_at > starts_at),
+  unique (user_id, club_id, sport, starts_at, ends_at),
+  foreign key (club_id, user_id) references club_memberships
+);
+create index on slot_alerts (club_id, ends_at);
+
+-- A work queue of deleted claims that overlap a slot alert, consumed by sendSlotAlerts. A trigger
+-- fills it, so that every way of releasing time is covered without an extra query or lock.
+create table released_claims (
+  seq bigint primary key generated always as identity,
+  club_id uuid not null,
+  resource_id uuid not null,
+  holder_id uuid not null,
+  starts_at timestamptz not null,
+  ends_at timestamptz not null,
+  foreign key (club_id, resource_id) references resources (club_id, id)
+);
+
+create function enqueue_released_claim() returns trigger language plpgsql as $$
+begin
+  insert into released_claims (club_id, resource_id, holder_id, starts_at, ends_at)
+  select old.club_id, old.resource_id, old.holder_id, old.starts_at, old.ends_at
+  where exists (
+    select from slot_alerts
+    where club_id = old.club_id and ends_at > old.starts_at and starts_at < old.ends_at
+  );
+  return null;
+end $$;
+
+create trigger enqueue_released_claim after delete on claims
+  for each row execute function enqueue_released_claim();

@@ -16,6 +16,11 @@ export const isOn = (booking: Booking, userId: string): boolean =>
 export const isOver = ({ status }: Booking): boolean =>
   status === 'cancelled' || status === 'completed';
 
+/** Refuses a booking that is unpaid, cancelled or completed. */
+export function assertConfirmed({ status }: Booking): void {
+  if (status !== 'confirmed') refuse('booking_not_active');
+}
+
 /** To anyone who is not on it, a booking does not exist. */
 export function assertIsOn(booking: Booking, userId: string): void {
   if (!isOn(booking, userId)) refuse('not_found');

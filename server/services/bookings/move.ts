@@ -134,9 +134,12 @@ export const moveSeller: Seller = {
     const booking = await readBooking(tx, subjectId);
     const refusal = changeRefusal(booking, tx.now);
     if (refusal) throw refusal;
+    const move = destination.parse(details);
+    // Guests may have been added since the move was held.
+    if (playerCount(booking) > move.capacity) refuse('booking_full');
     const paysInFull = booking.price === 0;
     await completeMove(tx, booking, {
-      ...destination.parse(details),
+      ...move,
       ...(paysInFull && { paidWith: payment.method, paymentId: payment.id }),
     });
   },
