@@ -57,7 +57,8 @@ export async function seatFriends(
   if (friends.length === 0) return [];
 
   const holds = booking.openGame ? await listShareHolds(tx, booking.id) : [];
-  if (friends.length > unheldPlaces(booking, holds)) refuse('booking_full');
+  const otherHolds = holds.filter(({ userId }) => !friends.includes(userId));
+  if (friends.length > unheldPlaces(booking, otherHolds)) refuse('booking_full');
   const members = await selectInvitable(tx).where(isAnyOf('users.id', friends)).execute();
   if (members.length < friends.length) refuse('guest_not_a_member');
   await placeGuests(tx, booking, friends, 'invited');
