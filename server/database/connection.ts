@@ -22,15 +22,20 @@ export function connectionOptions(databaseUrl: string): pg.ClientConfig {
 }
 
 /**
- * With `patienceMs`, each side gives up on the other after that long, so that a broken network
- * leaves no request hanging and no court locked.
+ * `timeoutMs` bounds queries and idle transactions, so that a network failure leaves no request
+ * hanging and no row locked. `poolSize` defaults to pg's 10 connections.
  */
-export function connect(databaseUrl: string, patienceMs?: number): { db: Database; pool: pg.Pool } {
+export function connect(
+  databaseUrl: string,
+  timeoutMs?: number,
+  poolSize?: number,
+): { db: Database; pool: pg.Pool } {
   const pool = new pg.Pool({
     ...connectionOptions(databaseUrl),
-    query_timeout: patienceMs,
-    statement_timeout: patienceMs,
-    idle_in_transaction_session_timeout: patienceMs,
+    max: poolSize,
+    query_timeout: timeoutMs,
+    statement_timeout: timeoutMs,
+    idle_in_transaction_session_timeout: timeoutMs,
   });
   // A lost connection fails the query that needs it. Unheard, the event would end the process.
   const ignore = () => undefined;

@@ -8,8 +8,11 @@ export type SmtpCatcher = Awaited<ReturnType<typeof startSmtpCatcher>>;
 
 export const signInCodeIn = (mail: Mail) => /^\d{6}\b/.exec(mail.subject)?.[0];
 
-/** A real SMTP server on loopback that keeps what it is sent. */
-export async function startSmtpCatcher(onMail?: (mail: Mail) => void) {
+/**
+ * A real SMTP server on loopback that records each mail. It awaits `onMail` before replying, and
+ * rejects the mail if `onMail` throws.
+ */
+export async function startSmtpCatcher(onMail?: (mail: Mail) => unknown) {
   const mails: Mail[] = [];
   let isDown = false;
 
@@ -20,12 +23,13 @@ export async function startSmtpCatcher(onMail?: (mail: Mail) => void) {
     closeTimeout: 1,
     onMailFrom: (_address, _session, done) => done(isDown ? new Error('Try again later') : null),
     onData(stream, { envelope }, done) {
-      simpleParser(stream).then(({ subject = '', text = '' }) => {
-        const mail = { to: envelope.rcptTo.map(({ address }) => address).join(), subject, text };
-        mails.push(mail);
-        onMail?.(mail);
-        done();
-      }, done);
+      simpleParser(stream)
+        .then(async ({ subject = '', text = '' }) => {
+          const mail = { to: envelope.rcptTo.map(({ address }) => address).join(), subject, text };
+          await onMail?.(mail);
+          mails.push(mail);
+        })
+        .then(() => done(), done);
     },
   });
   // A sender that is killed mid-message is not the catcher's failure.
