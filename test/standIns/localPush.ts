@@ -2,6 +2,7 @@ import type { PushMessage, PushService } from '../../mobile/src/ports/push';
 
 export function createLocalPush() {
   const handlers = new Set<(message: PushMessage) => void>();
+  let launchMessage: PushMessage | undefined;
 
   const push = {
     token: 'local-device-token',
@@ -9,7 +10,11 @@ export function createLocalPush() {
     allows: true,
     timesAsked: 0,
 
-    emit: (message: PushMessage) => handlers.forEach((handler) => handler(message)),
+    /** A tap with no subscriber is delivered to the first one, like the tap that launches an app. */
+    emit(message: PushMessage) {
+      if (handlers.size === 0 && message.opened) launchMessage = message;
+      handlers.forEach((handler) => handler(message));
+    },
 
     async requestPermission(): Promise<boolean> {
       push.timesAsked += 1;
@@ -18,6 +23,8 @@ export function createLocalPush() {
     getDeviceToken: async (): Promise<string | null> => (push.allows ? push.token : null),
     onMessage(handler: (message: PushMessage) => void) {
       handlers.add(handler);
+      if (launchMessage) handler(launchMessage);
+      launchMessage = undefined;
       return () => void handlers.delete(handler);
     },
   };

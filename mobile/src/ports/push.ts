@@ -9,6 +9,6 @@ export interface PushService {
   requestPermission(): Promise<boolean>;
   /** Null while notifications are not allowed. */
   getDeviceToken(): Promise<string | null>;
-  /** Returns a function that stops listening. */
+  /** Also delivers the tap that launched the app, once. Returns an unsubscribe function. */
   onMessage(handler: (message: PushMessage) => void): () => void;
 }

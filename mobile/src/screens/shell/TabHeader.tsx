@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { useTheme } from '../../constants/theme';
 import { ClubSwitcher } from '../../features/clubSwitcher/ClubSwitcher';
+import { InboxButton } from '../../features/notifications/InboxButton';
 import { HeaderBar } from './HeaderBar';
 
 export function TabHeader() {
@@ -10,6 +11,7 @@ export function TabHeader() {
       <View style={tw`flex-1 items-start pr-2`}>
         <ClubSwitcher />
       </View>
+      <InboxButton />
     </HeaderBar>
   );
 }
