@@ -1,7 +1,7 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import type { ServerContext } from '../services/core/context';
 import { queueNames, runJobs } from './queues';
-import { sweepDeadlines, tidyUp } from './sweeps';
+import { sweepDeadlines, sweepRenewals, tidyUp } from './sweeps';
 
 const POLL_MS = 1000;
 const TIDY_MS = 60_000;
@@ -22,6 +22,7 @@ export function startBackgroundWork(ctx: ServerContext): () => Promise<void> {
 
   const loops = [
     repeat(POLL_MS, () => sweepDeadlines(ctx)),
+    repeat(POLL_MS, () => sweepRenewals(ctx)),
     repeat(TIDY_MS, () => tidyUp(ctx)),
     ...queueNames.map((name) => repeat(POLL_MS, () => runJobs(ctx, name))),
   ];

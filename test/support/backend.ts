@@ -5,7 +5,7 @@ import type { Instant } from '@splitstep/shared/utils/instant';
 import { createSmtpMailer } from '../../server/adapters/smtpMailer';
 import { startServer, type RunningServer, type ServerOptions } from '../../server/app';
 import { queueNames, runJobs } from '../../server/jobs/queues';
-import { sweepDeadlines } from '../../server/jobs/sweeps';
+import { sweepDeadlines, sweepRenewals } from '../../server/jobs/sweeps';
 import { createLog } from '../../server/log';
 import { atPresent } from '../../server/services/core/context';
 import { createClock } from '../standIns/clock';
@@ -68,6 +68,7 @@ export async function startBackend(overrides: Partial<ServerOptions> = {}) {
   /** Runs the sweeps, then every waiting job. One that fails is tried again by the next call. */
   async function catchUp(): Promise<void> {
     await sweepDeadlines(context());
+    await sweepRenewals(context());
     await sql`update pgboss.job set start_after = now() - interval '1 second' where state = 'retry'`.execute(
       db,
     );
