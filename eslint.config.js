@@ -22,6 +22,23 @@ const layers = [
   { target: inApp('features'), from: inApp('screens') },
 ];
 
+/** These pass in Chromium, Jest and tsc, but throw in Hermes on iOS or Android. */
+const unsupportedInHermes = [
+  ...['toSorted', 'groupBy', 'fromAsync', 'formatRange', 'formatToParts'].map((property) => ({
+    property,
+  })),
+  ...[
+    'PluralRules',
+    'ListFormat',
+    'RelativeTimeFormat',
+    'DisplayNames',
+    'DurationFormat',
+    'Segmenter',
+    'Locale',
+    'supportedValuesOf',
+  ].map((property) => ({ object: 'Intl', property })),
+].map((restriction) => ({ ...restriction, message: 'Hermes does not implement it.' }));
+
 export default defineConfig(
   globalIgnores([
     '**/dist',
@@ -56,6 +73,11 @@ export default defineConfig(
       ],
       'import/no-restricted-paths': ['error', { zones: layers }],
     },
+  },
+  {
+    files: ['mobile/**', 'shared/**'],
+    ignores: tests,
+    rules: { 'no-restricted-properties': ['error', ...unsupportedInHermes] },
   },
   {
     files: ['mobile/**'],
