@@ -2,7 +2,10 @@ import { sql } from 'kysely';
 import type { Backend } from '../../support/backend';
 import type { Check } from './check';
 
-/** pg-boss reads the database's clock, so its delays are skipped by backdating the jobs. */
+/**
+ * pg-boss reads the database's clock, so its delays are skipped by backdating the jobs. A job that
+ * has been active for longer than any injected delay is treated as a killed server's.
+ */
 async function backdateJobs(backend: Backend): Promise<void> {
   await sql`update pgboss.job set started_on = now() - expire_in
     where state = 'active' and started_on < now() - interval '3 seconds'`.execute(backend.db);

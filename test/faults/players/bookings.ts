@@ -7,8 +7,13 @@ import type { Player } from './player';
 
 /** Often the day's first open slot, so that players compete for it. */
 function chooseSlot({ grid, bookingWindow, random }: Player): Slot {
-  const slots = openSlots(grid.availability!, random.pickItem(DURATIONS), bookingWindow);
-  const { courtId, start, minutes } = random.nextBoolean(15) ? slots[0]! : random.pickItem(slots);
+  const availability = grid.availability!;
+  const minutes = random.pickItem(DURATIONS);
+  // `openSlots` offers each start on the first court that has it open.
+  const courts = [random.pickItem(availability.courts), ...availability.courts];
+  const { courtId, start } = random.nextBoolean(20)
+    ? openSlots(availability, minutes, bookingWindow)[0]!
+    : random.pickItem(openSlots({ ...availability, courts }, minutes, bookingWindow));
   return { courtId, start, minutes };
 }
 

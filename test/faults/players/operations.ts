@@ -37,7 +37,7 @@ const OPERATIONS: Operation[] = [
   { perform: withdrawFromProgram, weight: 5, isPossible: isEnrolled },
   { perform: leaveWaitlist, weight: 3, isPossible: isQueued },
   { perform: orderProduct, weight: 3 },
-  { perform: buyPack, weight: 1, isPossible: needsPack },
+  { perform: buyPack, weight: 2, isPossible: needsPack },
   { perform: topUpCredit, weight: 1 },
 ];
 
