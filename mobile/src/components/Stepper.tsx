@@ -8,6 +8,8 @@ interface StepperProps {
   /** What is counted: the buttons say "Increase …" and "Decrease …". */
   spokenLabel: string;
   value: number;
+  /** Rendered instead of `value`, for example a formatted time. */
+  valueLabel?: string;
   onChange: (value: number) => void;
   min?: number;
   max: number;
@@ -17,6 +19,7 @@ interface StepperProps {
 export function Stepper({
   spokenLabel: name,
   value,
+  valueLabel,
   onChange,
   min = 1,
   max,
@@ -35,7 +38,7 @@ export function Stepper({
         onPress={() => onChange(value - 1)}
       />
       <Text variant="heading" center tabular aria-live="polite" style={tw`min-w-6`}>
-        {value}
+        {valueLabel ?? value}
       </Text>
       <IconButton
         icon="add"
