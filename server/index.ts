@@ -1,3 +1,4 @@
+import { createGorushSender } from './adapters/gorushSender';
 import { createSmtpMailer } from './adapters/smtpMailer';
 import { systemClock } from './adapters/systemClock';
 import { startServer } from './app';
@@ -21,6 +22,7 @@ const server = await startServer({
   log,
   clock: systemClock,
   mailer: createSmtpMailer(smtpUrl, mailFrom),
+  pushSender: pushGatewayUrl ? createGorushSender(pushGatewayUrl) : undefined,
 });
 const stopBackgroundWork = startBackgroundWork(server.context);
 

@@ -1,6 +1,11 @@
 import { getMe, updateMe } from '../services/accounts/profile';
 import { refreshTokens, signOut } from '../services/accounts/sessions';
 import { requestCode, verifyCode } from '../services/accounts/signIn';
+import {
+  previewDeletion,
+  requestDeletion,
+  withdrawDeletion,
+} from '../services/departures/deletionRequests';
 
 export const accountHandlers = {
   requestCode,
@@ -9,4 +14,7 @@ export const accountHandlers = {
   signOut,
   getMe,
   updateMe,
+  previewDeletion,
+  requestDeletion,
+  withdrawDeletion,
 };

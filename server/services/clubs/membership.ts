@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { refuse } from '@splitstep/shared/api/errors';
 import type { Input, Reply } from '@splitstep/shared/api/types';
+import { lockUser } from '../accounts/profile';
 import type { PlayerContext, UserContext } from '../core/context';
 import { tellPlayers } from '../core/signals';
 import { transact, type Tx } from '../core/transaction';
@@ -11,6 +12,9 @@ export function joinClub(
   { clubId, joinCode = '' }: Input<'joinClub'>,
 ): Promise<Reply<'joinClub'>> {
   return transact(ctx, async (tx) => {
+    const { deletionRequestedAt } = await lockUser(tx, tx.userId);
+    if (deletionRequestedAt) refuse('deletion_requested');
+
     const found = await tx.db
       .selectFrom('clubs')
       .select(['listed', 'revision', sql<boolean>`join_code = upper(${joinCode})`.as('hasCode')])
@@ -38,14 +42,17 @@ export function joinClub(
   });
 }
 
-/** Makes one member's purchases take turns, with each other and with leaving the club. */
+/** Serializes a member's purchases with each other, with leaving and with a deletion request. */
 export async function lockMember(tx: Tx<PlayerContext>): Promise<void> {
   const member = await tx.db
-    .selectFrom('clubMemberships')
-    .select('status')
+    .selectFrom('users')
+    .innerJoin('clubMemberships', 'userId', 'users.id')
+    .select(['status', 'deletionRequestedAt'])
     .where('clubId', '=', tx.club.id)
     .where('userId', '=', tx.userId)
-    .forNoKeyUpdate()
+    .forShare('users')
+    .forNoKeyUpdate('clubMemberships')
     .executeTakeFirst();
   if (member?.status !== 'active') refuse('not_a_member');
+  if (member.deletionRequestedAt) refuse('deletion_requested');
 }
