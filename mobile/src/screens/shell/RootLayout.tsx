@@ -2,6 +2,7 @@ import { DefaultTheme, Stack, ThemeProvider, useSitemap } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo } from 'react';
 import { useTheme } from '../../constants/theme';
+import { usePushNavigation } from '../../features/notifications/usePushNavigation';
 import { useStage } from '../../hooks/account';
 import { inLandingOrder, isRouteOpen } from './routeAccess';
 import { StackHeader } from './StackHeader';
@@ -17,6 +18,7 @@ function useRouteNames() {
 }
 
 export function RootLayout() {
+  usePushNavigation();
   const stage = useStage();
   const names = inLandingOrder(useRouteNames());
   const { colors, isDark } = useTheme();
