@@ -1,6 +1,7 @@
 import { createSecretKey } from 'node:crypto';
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
+import { addGatewayTimeout } from './adapters/gatewayTimeout';
 import { createHttpServer, drain, type Certificate } from './httpServer';
 import { limits } from './limits';
 import { Hub } from './live/hub';
@@ -22,6 +23,8 @@ export interface ServerOptions extends Pick<
   port: number;
   tls?: Certificate;
   trustProxy?: ProxyTrust;
+  /** The maximum number of pooled database connections. Defaults to 10. */
+  poolSize?: number;
 }
 
 export interface RunningServer {
@@ -39,10 +42,18 @@ export async function startServer({
   port,
   tls,
   trustProxy,
-  ...handedIn
+  poolSize,
+  gateway,
+  ...dependencies
 }: ServerOptions): Promise<RunningServer> {
-  const database = await openContext(databaseUrl, handedIn, limits.waitSeconds * 1000);
-  const context = { ...handedIn, ...database.context, secret: createSecretKey(jwtSecret, 'utf8') };
+  const timeoutMs = limits.waitSeconds * 1000;
+  const database = await openContext(databaseUrl, { ...dependencies, poolSize }, timeoutMs);
+  const context = {
+    ...dependencies,
+    ...database.context,
+    gateway: gateway && addGatewayTimeout(gateway, timeoutMs),
+    secret: createSecretKey(jwtSecret, 'utf8'),
+  };
 
   const hub = new Hub();
   const stopListening = await listenForSignals(databaseUrl, hub, context.log);
