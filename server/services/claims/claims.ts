@@ -1,7 +1,12 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { refuse } from '@splitstep/shared/api/errors';
 import type { ClaimKind } from '@splitstep/shared/api/types';
-import { addHours, type Instant, type TimeRange } from '@splitstep/shared/utils/instant';
+import {
+  addHours,
+  addMinutes,
+  type Instant,
+  type TimeRange,
+} from '@splitstep/shared/utils/instant';
 import { isAnyOf } from '../../database/expressions';
 import type { ClubContext, Context } from '../core/context';
 import { tellGrids } from '../core/signals';
@@ -20,6 +25,9 @@ export interface Claim extends ResourceTime {
 
 // Long enough for yesterday's grid in any zone.
 const KEPT_HOURS = 48;
+
+// Covers a slow commit and clock skew between servers.
+const EXPIRY_MARGIN_MINUTES = 1;
 
 const touching = ({ resourceIds, start, end }: ResourceTime) =>
   sql<SqlBool>`resource_id = any(${resourceIds})
@@ -100,14 +108,29 @@ export async function claimTime(tx: Tx<ClubContext>, claim: Claim): Promise<void
 }
 
 /** Turns the holder's held time into a firm claim, unless someone has taken it since it lapsed. */
-export async function keepHeldTime(tx: Tx, holderId: string): Promise<void> {
-  const { numUpdatedRows } = await tx.db
+export async function keepHeldTime(tx: Tx<ClubContext>, holderId: string): Promise<void> {
+  const confirmed = await tx.db
     .updateTable('claims')
     .set({ expiresAt: null })
     .where('holderId', '=', holderId)
     .where('expiresAt', '>', tx.now)
-    .executeTakeFirst();
-  if (numUpdatedRows === 0n) refuse('hold_expired');
+    .returning(['resourceId', 'kind', 'startsAt as start', 'endsAt as end'])
+    // A subquery sees the row as it was before this update.
+    .returning(
+      sql<Instant>`(select expires_at from claims held where held.seq = claims.seq)`.as(
+        'heldUntil',
+      ),
+    )
+    .execute();
+  if (confirmed.length === 0) refuse('hold_expired');
+
+  // A grid that is read between the hold's expiry and this commit shows the time as free.
+  const latestCommit = addMinutes(tx.clock.now(), EXPIRY_MARGIN_MINUTES);
+  for (const { resourceId, heldUntil, ...change } of confirmed) {
+    if (heldUntil <= latestCommit) {
+      tellGrids(tx, tx.club.id, { ...change, resourceIds: [resourceId] });
+    }
+  }
 }
 
 const parts = { all: sql`true`, held: sql`expires_at is not null`, firm: sql`expires_at is null` };

@@ -89,6 +89,23 @@ test('a holder may overlap itself, and grids hear what it keeps when it lets a p
     ]);
 });
 
+test('a hold that is paid just before it expires is announced to grids again', async () => {
+  const club = await createClub(backend);
+  const hold = anHour(club, { held: true });
+  await take(club, hold);
+  backend.clock.advance({ minutes: 4, seconds: 59 });
+
+  const signals = await transact(club.context(), async (tx) => {
+    await keepHeldTime(tx, hold.holderId);
+    return tx.signals;
+  });
+
+  const { resourceIds, start, end } = hold;
+  expect(signals).toMatchObject([
+    { event: { type: 'slots', changes: [{ resourceIds, start, end, kind: 'booking' }] } },
+  ]);
+});
+
 test('a claim judged by an outdated club setup is refused', async () => {
   const club = await createClub(backend);
   const outdated = club.context();
