@@ -5,6 +5,7 @@ import { forgetPastClaims } from '../services/claims/claims';
 import { atPresent, type ServerContext } from '../services/core/context';
 import { forgetOldReplies } from '../services/core/idempotency';
 import { sweepEach } from '../services/core/sweep';
+import { eraseDueAccounts } from '../services/departures/erasure';
 import { forgetOldNotifications } from '../services/notifications/inbox';
 import { sendReminders } from '../services/notifications/reminders';
 import { renewDueSubscriptions } from '../services/plans/renewalSweep';
@@ -32,6 +33,7 @@ const housekeeping: Sweep[] = [
   forgetOldNotifications,
   endIdleSessions,
   deleteExpiredSlotAlerts,
+  eraseDueAccounts,
 ];
 
 const run =
