@@ -112,6 +112,41 @@ describe('a booking', () => {
     expect(await ana.book()).toMatchObject({ status: 'confirmed' });
   });
 
+  test('keeps its price when the rate changes between the hold and the payment', async () => {
+    const courts = [
+      { key: 'padel-1', name: 'Padel 1', sport: 'padel', capacity: 4, ratePerHour: 40 },
+    ];
+    const { club, ana } = await setUp({ courts });
+    const { booking, checkout } = await ana.hold();
+
+    await club.change({ courts: [{ ...courts[0], ratePerHour: 60 }] });
+    await ana.pay(checkout);
+
+    expect(await ana.call('getBooking', { id: booking.id })).toMatchObject({
+      price: 40_00,
+      payments: [{ amount: 40_00 }],
+    });
+  });
+
+  test('whose payment fails with a 5xx after the charge is confirmed by a retry', async () => {
+    const { ana, books } = await setUp();
+    const { booking, checkout } = await ana.hold();
+    const receipt = await ana.chargeCard(checkout);
+    const sendReceipt = () =>
+      ana.call('payCheckout', { id: checkout.id, method: 'card', receipt }, { key: 'payment-key' });
+    backend.processor.setDown(true);
+    await expect(sendReceipt()).rejects.toMatchObject({ status: 503 });
+
+    backend.processor.setDown(false);
+    await sendReceipt();
+
+    expect(await ana.call('getBooking', { id: booking.id })).toMatchObject({
+      status: 'confirmed',
+      payments: [{ providerRef: receipt }],
+    });
+    expect(books()).toEqual({ charged: [40_00], refunded: [] });
+  });
+
   test('sent twice with one key is made once', async () => {
     const { ana } = await setUp();
     const send = () => ana.hold({}, { key: 'the-same-key' });

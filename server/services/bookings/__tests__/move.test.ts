@@ -57,6 +57,24 @@ describe('a move to a dearer slot', () => {
     await expect(ben.hold(dearer)).rejects.toMatchObject({ code: 'slot_taken' });
   });
 
+  test('is refused at payment if guests added meanwhile exceed the new capacity', async () => {
+    const { club, ana, move } = await setUp({
+      courts: [
+        { key: 'padel-1', name: 'Doubles', sport: 'padel', capacity: 4, ratePerHour: 40 },
+        { key: 'padel-2', name: 'Singles', sport: 'padel', capacity: 2, ratePerHour: 50 },
+      ],
+    });
+    const booking = await ana.book();
+    const { checkout } = await move(ana, booking, dearer);
+    const guestIds = (await club.addMembers(2)).map(({ id }) => id);
+    await ana.call('addGuests', { id: booking.id, guestIds });
+
+    await expect(ana.pay(checkout, 'credit')).rejects.toMatchObject({ code: 'booking_full' });
+
+    expect(await reread(ana, booking)).toMatchObject({ courtName: 'Doubles' });
+    expect(await ana.credit()).toBe(100_00);
+  });
+
   test('that lapses, or is replaced by another, frees the slot it held', async () => {
     const { ana, ben, move } = await setUp();
     const booking = await ana.book();
