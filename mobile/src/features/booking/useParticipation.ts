@@ -19,6 +19,7 @@ export function useParticipation(booking: Booking) {
     guest,
     canManage: isOwner && isChangeable,
     isInvited: isChangeable && guest?.status === 'invited',
-    isShareDue: isChangeable && owesShare(booking, currentUserId),
+    /** A share stays payable after play has started. */
+    isShareDue: booking.status !== 'cancelled' && owesShare(booking, currentUserId),
   };
 }

@@ -103,6 +103,7 @@ export function AlertSheet({ sport, date, starts, onClose }: AlertSheetProps) {
             <Stepper
               spokenLabel={t('together.alerts.fromSpoken')}
               value={firstIndex}
+              valueLabel={format.time(start)}
               min={0}
               max={lastIndex}
               onChange={(index) => setRange({ firstIndex: index, lastIndex })}
@@ -115,6 +116,7 @@ export function AlertSheet({ sport, date, starts, onClose }: AlertSheetProps) {
             <Stepper
               spokenLabel={t('together.alerts.untilSpoken')}
               value={lastIndex}
+              valueLabel={format.time(end)}
               min={firstIndex}
               max={halfHours.length - 1}
               onChange={(index) => setRange({ firstIndex, lastIndex: index })}

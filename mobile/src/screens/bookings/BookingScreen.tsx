@@ -24,11 +24,12 @@ import { SharingOptions } from './SharingOptions';
 function BookingDetails({ booking }: { booking: CachedBooking }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { now, isOwner, isChangeable, isInvited, canManage } = useParticipation(booking);
+  const { now, isOwner, isChangeable, isInvited, isShareDue, canManage } =
+    useParticipation(booking);
   const { start, status, terms, ownerName, payments = [] } = booking;
   const actions = isOwner ? <OwnerActions booking={booking} /> : <GuestActions booking={booking} />;
   return (
-    <Screen title={t('bookings.detailTitle')} footer={isChangeable && actions}>
+    <Screen title={t('bookings.detailTitle')} footer={(isChangeable || isShareDue) && actions}>
       <HeroCard
         overline={
           isInvited
@@ -44,7 +45,7 @@ function BookingDetails({ booking }: { booking: CachedBooking }) {
       {(booking.guests.length > 0 || (canManage && booking.capacity > 1)) && (
         <PlayersSection booking={booking} />
       )}
-      {canManage && <SharingOptions booking={booking} />}
+      {isOwner && <SharingOptions booking={booking} />}
       {payments.map((payment) => (
         <Receipt key={payment.id} payment={payment} />
       ))}

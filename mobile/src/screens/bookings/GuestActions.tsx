@@ -15,7 +15,7 @@ export function GuestActions({ booking }: { booking: Booking }) {
   const { t } = useTranslation();
   const format = useFormat();
   const isOffline = useIsOffline();
-  const { isInvited, isShareDue } = useParticipation(booking);
+  const { isChangeable, isInvited, isShareDue } = useParticipation(booking);
   const [openSheet, setOpenSheet] = useState<'payShare' | 'leave'>();
   const closeSheet = () => setOpenSheet(undefined);
 
@@ -41,12 +41,14 @@ export function GuestActions({ booking }: { booking: Booking }) {
           onPress={() => setOpenSheet('payShare')}
         />
       )}
-      <Button
-        variant={isShareDue ? 'plain' : 'danger'}
-        label={t('together.leave.action')}
-        disabled={isOffline}
-        onPress={() => setOpenSheet('leave')}
-      />
+      {isChangeable && (
+        <Button
+          variant={isShareDue ? 'plain' : 'danger'}
+          label={t('together.leave.action')}
+          disabled={isOffline}
+          onPress={() => setOpenSheet('leave')}
+        />
+      )}
       {openSheet === 'payShare' && <PayShareSheet booking={booking} onClose={closeSheet} />}
       {openSheet === 'leave' && <LeaveGameSheet booking={booking} onClose={closeSheet} />}
     </>
