@@ -9,12 +9,14 @@ import type {
 
 export type LocalProcessor = ReturnType<typeof createLocalProcessor>;
 
-/** A card processor in memory, which approves unless told otherwise and keeps its own books. */
-export function createLocalProcessor() {
-  const products = new Map<string, CardProduct>();
-  const charges = new Map<string, Charge>();
-  const receiptOf = new Map<string, string>();
-  const refunds = new Map<string, { reference: string; amount: number }>();
+type MapFactory = <Value>(name: string) => Map<string, Value>;
+
+/** A card processor that approves by default. `createMap` decides where its records are stored. */
+export function createLocalProcessor(createMap: MapFactory = () => new Map()) {
+  const products = createMap<CardProduct>('products');
+  const charges = createMap<Charge>('charges');
+  const receiptOf = createMap<string>('receipts');
+  const refunds = createMap<{ reference: string; amount: number }>('refunds');
   const declines: string[] = [];
   let isDown = false;
 
@@ -71,6 +73,7 @@ export function createLocalProcessor() {
       return { charged: amounts(charges.values()), refunded: amounts(refunds.values()) };
     },
     declineNext: (reason = 'Insufficient funds') => void declines.push(reason),
+    hasPendingDecline: () => declines.length > 0,
     setDown(down: boolean) {
       isDown = down;
     },

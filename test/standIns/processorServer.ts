@@ -6,9 +6,9 @@ import type { LocalProcessor } from './localProcessor';
 const RESTORED_RECEIPTS = 20;
 
 /** The processor as an app reaches it, through `createLocalBilling`. */
-export function serveProcessor(processor: LocalProcessor, host?: string) {
+export function createProcessorRoutes(processor: LocalProcessor) {
   const receipts = new Set<string>();
-  const app = express()
+  return express()
     .use(cors())
     .get('/clubs/:clubId/products', (request, response) => {
       response.json(processor.listProducts(request.params.clubId));
@@ -21,5 +21,7 @@ export function serveProcessor(processor: LocalProcessor, host?: string) {
     .get('/receipts', (_request, response) => {
       response.json([...receipts].slice(-RESTORED_RECEIPTS));
     });
-  return serveOnFreePort(app, host);
 }
+
+export const serveProcessor = (processor: LocalProcessor) =>
+  serveOnFreePort(createProcessorRoutes(processor));
