@@ -91,6 +91,16 @@ describe('accounts and clubs', () => {
     expect(await storedOnPhone()).not.toContain('ana-');
   });
 
+  test('signing out removes cached data from storage immediately', async () => {
+    await startApp();
+    await elapse(2000);
+
+    await act(signOut);
+    await elapse();
+
+    expect(await storedOnPhone()).not.toContain('credit');
+  });
+
   test('an offline sign-out reaches the server when the connection returns', async () => {
     const { phone, setConnected } = await startApp();
     await setConnected(false);
@@ -140,6 +150,17 @@ describe('offline', () => {
     expect(app()).toMatchObject({ credit: CREDIT.harbor, cancel: { disabled: true } });
     await act(async () => switchClub('lakeside'));
     expect(app().credit).toBe(CREDIT.lakeside);
+  });
+
+  test('upcoming bookings are stored for every joined club', async () => {
+    await startApp({
+      listBookings: ({ request }) => ({ items: [{ id: `${request.clubId}-booking` }] }),
+    });
+
+    await elapse(2000);
+
+    expect(await storedOnPhone()).toContain('harbor-booking');
+    expect(await storedOnPhone()).toContain('lakeside-booking');
   });
 
   test('a write that times out takes the app offline and is not sent again by itself', async () => {

@@ -12,7 +12,9 @@ import { queryClient } from './queryClient';
 const CACHE_VERSION = 1;
 const MS_PER_DAY = 86_400_000;
 
-function isWorthStoring({ state, gcTime, queryKey }: Query): boolean {
+function shouldPersistQuery({ state, gcTime, queryKey }: Query): boolean {
+  // Clearing the cache on sign-out triggers a save for each removed query.
+  if (!useSession.getState().user) return false;
   // Grids are large and soon out of date.
   const keptDays = queryKey[1] === 'availability' ? 1 : 90;
   const isRecent = Date.now() - state.dataUpdatedAt < keptDays * MS_PER_DAY;
@@ -24,7 +26,7 @@ const options = {
   queryClient,
   persister: createAsyncStoragePersister({ storage: AsyncStorage, key: 'splitstep.cache' }),
   maxAge: Infinity,
-  dehydrateOptions: { shouldDehydrateQuery: isWorthStoring },
+  dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
   /** A stored cache is restored only for the version and the account that wrote it. */
   get buster() {
     return `${CACHE_VERSION}:${useSession.getState().user?.id}`;
