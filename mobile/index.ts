@@ -4,10 +4,10 @@ import { devicePush } from './src/adapters/devicePush';
 import { createNetInfoConnectivity } from './src/adapters/netInfoConnectivity';
 import { secureTokenStore } from './src/adapters/secureTokenStore';
 import { systemCalendar } from './src/adapters/systemCalendar';
+import { parseApiUrl } from './src/api/parseApiUrl';
 import { startApp } from './src/start';
 
-const apiUrl: unknown = Constants.expoConfig?.extra?.apiUrl;
-if (typeof apiUrl !== 'string') throw new Error('The app config has no extra.apiUrl');
+const apiUrl = parseApiUrl(Constants.expoConfig?.extra?.apiUrl, { allowHttp: __DEV__ });
 
 startApp({
   apiUrl,

@@ -1,5 +1,6 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Circle, Path, Svg } from 'react-native-svg';
+import { BRAND_ROTATION_DEGREES, COURT_LINES_PATH } from '../constants/brand';
 import { useTheme } from '../constants/theme';
 
 interface CourtLinesProps {
@@ -16,17 +17,16 @@ export function CourtLines({ width, withBall, style }: CourtLinesProps) {
     <View
       aria-hidden
       style={[
-        { position: 'absolute', pointerEvents: 'none', transform: [{ rotate: '-24deg' }] },
+        {
+          position: 'absolute',
+          pointerEvents: 'none',
+          transform: [{ rotate: `${BRAND_ROTATION_DEGREES}deg` }],
+        },
         style,
       ]}
     >
       <Svg width={width} height={width / 2} viewBox="0 0 240 120">
-        <Path
-          d="M1 1H239V119H1ZM1 16H239M1 104H239M58 16V104M182 16V104M120 1V119M58 60H182"
-          fill="none"
-          stroke={colors.glass}
-          strokeWidth={1.75}
-        />
+        <Path d={COURT_LINES_PATH} fill="none" stroke={colors.glass} strokeWidth={1.75} />
         {withBall && (
           <>
             <Path

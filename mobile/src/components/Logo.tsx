@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Circle, Path, Svg } from 'react-native-svg';
+import { BALL_SEAMS_PATH, BRAND_ROTATION_DEGREES } from '../constants/brand';
 import { useTheme } from '../constants/theme';
 import { Text } from './Text';
 
@@ -13,8 +14,8 @@ export function Logo() {
       <Svg width={34} height={34} viewBox="0 0 48 48" aria-hidden>
         <Circle cx={24} cy={24} r={23} fill={colors.accent} />
         <Path
-          d="M8 7C21 16 21 32 8 41M40 7C27 16 27 32 40 41"
-          transform="rotate(-24 24 24)"
+          d={BALL_SEAMS_PATH}
+          transform={`rotate(${BRAND_ROTATION_DEGREES} 24 24)`}
           fill="none"
           stroke={colors.shell}
           strokeWidth={3}

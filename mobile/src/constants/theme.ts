@@ -1,20 +1,9 @@
 import { useColorScheme, type TextStyle } from 'react-native';
 import { create, plugin } from 'twrnc';
-
-/** The evergreen shell and what sits on it look the same by day and by night. */
-const brand = {
-  shell: '#07201A',
-  onShell: '#FFFFFF',
-  onShellMuted: '#B9CFC4',
-  glass: 'rgba(255, 255, 255, 0.13)',
-  glassLine: 'rgba(255, 255, 255, 0.2)',
-  accent: '#D9F45B',
-  hero: '#0F4A35',
-  scrim: 'rgba(4, 14, 11, 0.6)',
-};
+import { brandColors } from './brand';
 
 const light = {
-  ...brand,
+  ...brandColors,
   primary: '#17694A',
   onPrimary: '#FFFFFF',
   primaryTint: '#E1F0E8',
@@ -39,7 +28,7 @@ type Palette = typeof light;
 export type ColorName = keyof Palette;
 
 const dark: Palette = {
-  ...brand,
+  ...brandColors,
   primary: '#7ADBAA',
   onPrimary: '#07201A',
   primaryTint: '#1D3A2E',
