@@ -1,6 +1,6 @@
 import { useBottomSheetInternal } from '@gorhom/bottom-sheet';
 import { clsx } from 'clsx';
-import { useState, type ReactNode, type Ref } from 'react';
+import { useLayoutEffect, useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { fonts, useTheme } from '../constants/theme';
 
@@ -14,18 +14,32 @@ interface InputBoxProps extends InputProps {
   trailing?: ReactNode;
 }
 
+/**
+ * Holds typed text for one commit. Sheet content receives its props one commit late, and a stale
+ * `value` makes the native input revert the keystroke, which moves the cursor and ends composition.
+ */
+function usePendingText() {
+  const [pendingText, setPendingText] = useState<string>();
+  // eslint-disable-next-line react-hooks/set-state-in-effect -- Batched with SheetHost's update.
+  useLayoutEffect(() => setPendingText(undefined), [pendingText]);
+  return [pendingText, setPendingText] as const;
+}
+
 /** The outlined input inside `TextField` and `SearchField`. */
 export function InputBox({
   invalid,
   leading,
   trailing,
   style,
+  value,
+  onChangeText,
   onFocus,
   onBlur,
   ...input
 }: InputBoxProps) {
   const { tw, colors } = useTheme();
   const [focused, setFocused] = useState(false);
+  const [pendingText, setPendingText] = usePendingText();
   // A sheet rises above the keyboard only for an input that has reported its focus.
   const sheetKeyboard = useBottomSheetInternal(true)?.animatedKeyboardState;
   return (
@@ -43,6 +57,11 @@ export function InputBox({
         placeholderTextColor={colors.muted}
         cursorColor={colors.primary}
         maxFontSizeMultiplier={2}
+        value={pendingText ?? value}
+        onChangeText={(text) => {
+          setPendingText(text);
+          onChangeText?.(text);
+        }}
         onFocus={(event) => {
           setFocused(true);
           sheetKeyboard?.set({ ...sheetKeyboard.get(), target: event.nativeEvent.target });

@@ -1,5 +1,5 @@
 import { NavigationContext } from 'expo-router/react-navigation';
-import { use, useEffect, useId, useLayoutEffect } from 'react';
+import { use, useEffect, useId, useLayoutEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { SheetContent } from './SheetFrame';
 import { SheetStackContext } from './SheetHost';
@@ -10,13 +10,17 @@ function OpenSheet(content: SheetContent) {
   const stack = use(SheetStackContext);
   if (!stack) throw new Error('A Sheet needs a SheetHost above it');
   const { onClose } = content;
+  const [renderError, setRenderError] = useState<Error>();
 
-  useLayoutEffect(() => stack.show(id, content), [stack, id, content]);
+  useLayoutEffect(() => stack.show(id, content, setRenderError), [stack, id, content]);
   useLayoutEffect(() => {
     Keyboard.dismiss();
     return () => stack.hide(id);
   }, [stack, id]);
   useEffect(() => navigation?.addListener('blur', () => onClose()), [navigation, onClose]);
+
+  // SheetHost renders outside the routes. Rethrowing here reaches the route's error boundary.
+  if (renderError) throw renderError;
   return null;
 }
 

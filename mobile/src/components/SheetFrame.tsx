@@ -10,7 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, useTheme } from '../constants/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-import { useAnnouncement } from './useAnnouncement';
+import { useScreenReaderFocus } from './useScreenReaderFocus';
 
 export const SLIDE_MS = 250;
 const TOP_GAP = 24;
@@ -65,7 +65,7 @@ export function SheetFrame({
   const index = useSharedValue(-1);
   const fade = useAnimatedStyle(() => ({ opacity: index.get() + 1 }));
   const paddingBottom = Math.max(insets.bottom, 18);
-  useAnnouncement(title);
+  const titleRef = useScreenReaderFocus({ enabled: onTop, delayMs: SLIDE_MS });
 
   // A sheet that was swiped away comes back if its owner keeps it open.
   useEffect(() => {
@@ -116,7 +116,7 @@ export function SheetFrame({
             >
               <View style={tw`flex-row items-start`}>
                 <View style={tw`flex-1 gap-0.5`}>
-                  <Text variant="title" role="heading">
+                  <Text ref={titleRef} variant="title" role="heading">
                     {title}
                   </Text>
                   {!!subtitle && <Text color="muted">{subtitle}</Text>}

@@ -1,16 +1,19 @@
-import { createContext, useEffect, useMemo, useState, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { createContext, useMemo, useState, type ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
 import { useTheme } from '../constants/theme';
+import { SheetErrorBoundary } from './SheetErrorBoundary';
 import { SheetFrame, SLIDE_MS, type SheetContent } from './SheetFrame';
+import { useAndroidBackButton } from './useAndroidBackButton';
 
 interface SheetStack {
-  show: (id: string, content: SheetContent) => void;
+  show: (id: string, content: SheetContent, onError: (error: Error) => void) => void;
   hide: (id: string) => void;
 }
 
 interface Entry {
   id: string;
   content: SheetContent;
+  onError: (error: Error) => void;
   leaving: boolean;
 }
 
@@ -24,8 +27,8 @@ export function SheetHost({ children }: { children: ReactNode }) {
 
   const stack = useMemo<SheetStack>(
     () => ({
-      show: (id, content) => {
-        const shown = { id, content, leaving: false };
+      show: (id, content, onError) => {
+        const shown = { id, content, onError, leaving: false };
         setEntries((all) =>
           all.some((entry) => entry.id === id)
             ? all.map((entry) => (entry.id === id ? shown : entry))
@@ -46,14 +49,10 @@ export function SheetHost({ children }: { children: ReactNode }) {
     [],
   );
 
-  useEffect(() => {
-    if (!top || Platform.OS !== 'android') return;
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      if (!top.content.locked) top.content.onClose();
-      return true;
-    });
-    return () => back.remove();
-  }, [top]);
+  function closeTopSheet() {
+    if (top && !top.content.locked) top.content.onClose();
+  }
+  useAndroidBackButton(top ? closeTopSheet : undefined);
 
   return (
     <SheetStackContext value={stack}>
@@ -61,12 +60,9 @@ export function SheetHost({ children }: { children: ReactNode }) {
         {children}
       </View>
       {entries.map((entry) => (
-        <SheetFrame
-          key={entry.id}
-          {...entry.content}
-          onTop={entry === top}
-          leaving={entry.leaving}
-        />
+        <SheetErrorBoundary key={entry.id} onError={entry.onError}>
+          <SheetFrame {...entry.content} onTop={entry === top} leaving={entry.leaving} />
+        </SheetErrorBoundary>
       ))}
     </SheetStackContext>
   );

@@ -1,7 +1,9 @@
+import type { Ref } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { fonts, typeScale, useTheme, type ColorName } from '../constants/theme';
 
 interface TextProps extends NativeTextProps {
+  ref?: Ref<NativeText>;
   variant?: keyof typeof typeScale;
   color?: ColorName;
   weight?: keyof typeof fonts;

@@ -1,9 +1,15 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
-/** Has a phone's screen reader say `message` when it appears or changes. */
+/** Announces `message` to the screen reader on mount and whenever it changes. */
 export function useAnnouncement(message: string | undefined) {
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
+    if (!message) return;
+    if (Platform.OS === 'ios') {
+      // Without `queue`, a toast and a banner that appear together interrupt each other.
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+    } else {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
   }, [message]);
 }

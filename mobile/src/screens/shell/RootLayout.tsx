@@ -14,7 +14,7 @@ function useRouteNames() {
   const routes = useSitemap()?.children ?? [];
   return routes
     .filter((route) => !route.isInternal)
-    .map((route) => route.contextKey.replace(/^\.\/|(\/_layout)?\.tsx$/g, ''));
+    .map((route) => route.contextKey.replace(/^\.\/|(\/_layout)?\.\w+$/g, ''));
 }
 
 export function RootLayout() {

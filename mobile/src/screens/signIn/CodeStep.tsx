@@ -6,6 +6,7 @@ import { isRefusal } from '../../api/failure';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/TextField';
 import { showToast } from '../../components/toast';
+import { useAndroidBackButton } from '../../components/useAndroidBackButton';
 import { fonts, useTheme } from '../../constants/theme';
 import { useRequestCode, useVerifyCode } from '../../hooks/account';
 import { haptics } from '../../utils/haptics';
@@ -22,6 +23,7 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps) {
   const request = useRequestCode();
   const verify = useVerifyCode();
   const [code, setCode] = useState('');
+  useAndroidBackButton(onChangeEmail);
 
   function submit(digits: string) {
     if (digits.length === CODE_LENGTH)
