@@ -52,7 +52,7 @@ export const clubs = {
     action: 'Leave this club',
     title: 'Leave {{club}}?',
     message:
-      'Your memberships here stop renewing. Your credit and packs will be here if you come back.',
+      'Your memberships here stop renewing and you leave any waitlists. Your credit and packs will be here if you come back.',
     confirm: 'Leave club',
     stay: 'Stay',
     done: 'You have left {{club}}.',

@@ -12,6 +12,7 @@ export const me = {
     emailHint: 'You sign in with this address.',
     saved: 'Profile saved',
   },
+  notificationsSummary: 'Reminders, waitlist and offers',
   language: {
     title: 'Language',
     en: 'English',

@@ -57,7 +57,7 @@ export const clubs: Translation<typeof english> = {
     action: 'Dejar este club',
     title: '¿Dejar {{club}}?',
     message:
-      'Tus membresías aquí dejarán de renovarse. Tu saldo y tus bonos seguirán aquí si vuelves.',
+      'Tus membresías aquí dejarán de renovarse y saldrás de las listas de espera. Tu saldo y tus bonos seguirán aquí si vuelves.',
     confirm: 'Dejar el club',
     stay: 'Quedarme',
     done: 'Has dejado {{club}}.',

@@ -15,6 +15,7 @@ export const me: Translation<typeof english> = {
     emailHint: 'Inicias sesión con esta dirección.',
     saved: 'Perfil guardado',
   },
+  notificationsSummary: 'Recordatorios, lista de espera y ofertas',
   language: {
     title: 'Idioma',
     en: 'English',

@@ -6,6 +6,7 @@ import { TextField } from '../../components/TextField';
 import { useRequestCode } from '../../hooks/account';
 import { sportNames } from '../../utils/sports';
 import { EntryPage } from './EntryPage';
+import { LegalLinks } from './LegalLinks';
 
 interface EmailStepProps {
   value: string;
@@ -45,6 +46,7 @@ export function EmailStep({ value, onChange, onSent }: EmailStepProps) {
         onSubmitEditing={send}
       />
       <Button label={t('signIn.email.send')} busy={request.isPending} onPress={send} />
+      <LegalLinks />
     </EntryPage>
   );
 }
