@@ -6,6 +6,7 @@ import type { ClubContext } from '../services/core/context';
 import { CommandError } from './errors';
 
 export const SLUG_HELP = "the club's slug";
+export const EMAIL_HELP = "the player's e-mail address";
 export const DATE_HELP = 'today, tomorrow or a date such as 2027-02-03';
 
 export function parseArgument<Value>(name: string, schema: z.ZodType<Value>, text: string): Value {

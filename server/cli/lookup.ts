@@ -15,6 +15,16 @@ export async function findClub(ctx: Context, slug: string): Promise<ClubContext>
   return { ...ctx, club: await loadClub(ctx, club.id) };
 }
 
+export async function findUser({ db }: Context, email: string) {
+  const user = await db
+    .selectFrom('users')
+    .select(['id', 'deletionRequestedAt'])
+    .where('email', '=', normalizeKey(email))
+    .executeTakeFirst();
+  if (!user) throw new CommandError(`No account has the e-mail address ${email}.`);
+  return user;
+}
+
 /** Includes members who have left or are barred, because they can still hold credit. */
 export async function findMember(ctx: ClubContext, email: string): Promise<PlayerContext> {
   const member = await ctx.db

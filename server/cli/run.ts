@@ -2,10 +2,12 @@ import { Command, CommanderError } from 'commander';
 import { registerAnnounceCommand } from './commands/announce';
 import { registerApplyCommand } from './commands/apply';
 import { registerAuditCommand } from './commands/audit';
+import { registerBarringCommands } from './commands/barring';
 import { registerCloseCommand } from './commands/close';
 import { registerClosureCommands } from './commands/closures';
 import { registerCreditCommand } from './commands/credit';
 import { registerDayCommand } from './commands/day';
+import { registerDeletionCommands } from './commands/deletions';
 import { registerExportCommand } from './commands/export';
 import { registerProgramCommands } from './commands/programs';
 import { registerShopCommands } from './commands/shop';
@@ -23,6 +25,8 @@ const COMMAND_REGISTRATIONS = [
   registerShopCommands,
   registerProgramCommands,
   registerAnnounceCommand,
+  registerBarringCommands,
+  registerDeletionCommands,
   registerExportCommand,
   registerAuditCommand,
 ];

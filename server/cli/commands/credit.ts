@@ -3,7 +3,7 @@ import { moneyIn } from '../../services/clubFile/money';
 import { transact } from '../../services/core/transaction';
 import { changeCredit } from '../../services/payments/credit';
 import { getWallet } from '../../services/wallet/wallet';
-import { parseDelta, SLUG_HELP } from '../arguments';
+import { EMAIL_HELP, parseDelta, SLUG_HELP } from '../arguments';
 import { CommandError } from '../errors';
 import { findMember } from '../lookup';
 import { formatAmount } from '../output';
@@ -14,7 +14,7 @@ export function registerCreditCommand(cli: Command, runtime: Runtime): void {
     .command('credit')
     .description("add credit sold at the desk to a member's balance, or deduct some")
     .argument('<slug>', SLUG_HELP)
-    .argument('<email>', "the member's e-mail address")
+    .argument('<email>', EMAIL_HELP)
     .argument('<amount>', "in the club's currency, such as 50 or -12.50")
     // commander would otherwise reject a negative amount such as -12,50 as an unknown option.
     .allowUnknownOption()
