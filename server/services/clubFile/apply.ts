@@ -8,6 +8,7 @@ import { stopRetiredRenewals } from '../plans/autoRenew';
 import { describeChanges, takeSnapshot } from './changes';
 import { claimNewGround, liftClaims } from './ground';
 import { ClubFileError, type Objection } from './mistakes';
+import { findProgramConflicts } from './programConflicts';
 import { applyPrograms } from './programs';
 import { readClubFile, type ReadFile } from './read';
 import { clubRow, saveClub } from './save';
@@ -83,6 +84,7 @@ async function apply(outer: Tx, read: ReadFile): Promise<Applied> {
     ...programs.objections,
     ...(await checkCurrency(before, file)),
     ...findStranded(takenTime, club, tx.club),
+    ...(await findProgramConflicts(tx, club)),
     ...(await claimNewGround(tx, lifted, takenTime)),
   ];
   if (objections.length > 0) throw new ClubFileError(objections.map(locate));

@@ -8,11 +8,27 @@ export const currency = written('a currency code such as USD or EUR', (text) =>
   Intl.supportedValuesOf('currency').find((code) => code === text.toUpperCase()),
 );
 
-// An abbreviation or an offset would be accepted by Intl, and then ignore summer time.
+// iOS accepts only the zone names in its own list. That is usually the name that Intl resolves an
+// alias to, except for these, where Intl returns an obsolete name.
+const IOS_ZONE_NAMES: Record<string, string> = {
+  'Africa/Asmera': 'Africa/Asmara',
+  'America/Buenos_Aires': 'America/Argentina/Buenos_Aires',
+  'America/Catamarca': 'America/Argentina/Catamarca',
+  'America/Coral_Harbour': 'America/Atikokan',
+  'America/Cordoba': 'America/Argentina/Cordoba',
+  'America/Indianapolis': 'America/Indiana/Indianapolis',
+  'America/Jujuy': 'America/Argentina/Jujuy',
+  'America/Louisville': 'America/Kentucky/Louisville',
+  'America/Mendoza': 'America/Argentina/Mendoza',
+  'Asia/Saigon': 'Asia/Ho_Chi_Minh',
+  'Atlantic/Faeroe': 'Atlantic/Faroe',
+};
+
+// Intl also accepts abbreviations and offsets, which ignore daylight saving time.
 export const timezone = written('a zone name such as America/New_York', (text) => {
   if (!/\/|^UTC$/i.test(text) || !IANAZone.isValidZone(text)) return undefined;
   const { timeZone } = new Intl.DateTimeFormat('en', { timeZone: text }).resolvedOptions();
-  return timeZone.toLowerCase() === text.toLowerCase() ? timeZone : text;
+  return IOS_ZONE_NAMES[timeZone] ?? timeZone;
 });
 
 export const date = written('a date such as 2027-02-03', (text) => localDate.safeParse(text).data);
