@@ -22,7 +22,7 @@ const OTHER_NAMES: Record<Column, string[]> = {
     'pareja',
     'jugador',
   ],
-  played: ['jugados', 'pj', 'p'],
+  played: ['matchesplayed', 'gamesplayed', 'jugados', 'pld', 'mp', 'gp', 'pj', 'p'],
   won: ['wins', 'ganados', 'pg', 'w'],
   lost: ['losses', 'perdidos', 'pp', 'l'],
   points: ['puntos', 'pts'],
@@ -33,6 +33,16 @@ const MAX_ROWS = 1000;
 const MAX_PROBLEMS = 20;
 // A spreadsheet may write 7 as 7.00 or 7,00. Three zeros could as well mean thousands.
 const WHOLE_NUMBER = /^([+-]?\d{1,6})([.,]00?)?$/;
+const SCIENTIFIC_NUMBER = /^[+-]?\d([.,]\d+)?e\+?0?[0-5]$/i;
+const ACCOUNTING_NEGATIVE = /^\((.+)\)$/;
+
+/** Accepts the spreadsheet formats 7, 7.00, 7E+00 and (7) for -7. Returns NaN for anything else. */
+function parseInteger(cell: string): number {
+  const text = cell.replace('−', '-').replace(ACCOUNTING_NEGATIVE, '-$1');
+  if (!SCIENTIFIC_NUMBER.test(text)) return Number(WHOLE_NUMBER.exec(text)?.[1]);
+  const value = Number(text.replace(',', '.'));
+  return Number.isInteger(value) ? value : NaN;
+}
 
 function reject(problems: string[]): never {
   refuse('standings_not_valid', { problems: problems.slice(0, MAX_PROBLEMS).join('\n') });
@@ -71,24 +81,24 @@ function findTable(text: string) {
 
 /** The row as an entry, or what is wrong with it. */
 function readRow(cells: string[], header: string[]): Entry | string {
-  const cell = (column: Column) => cells[placesOf(column, header)[0] ?? -1] ?? '';
-  const number = (column: Column) => Number(WHOLE_NUMBER.exec(cell(column).replace('−', '-'))?.[1]);
+  const readCell = (column: Column) => cells[placesOf(column, header)[0] ?? -1] ?? '';
+  const readNumber = (column: Column) => parseInteger(readCell(column));
 
   if (cells.slice(header.length).some(Boolean)) {
     return 'it has more cells than the header. Put quotes around a name that holds a separator';
   }
-  const participantName = cell('participant');
+  const participantName = readCell('participant');
   if (!line(MAX_NAME_LENGTH).min(1).safeParse(participantName).success) {
     return `the participant needs a name of 1 to ${MAX_NAME_LENGTH} plain characters`;
   }
   for (const column of COLUMNS.slice(1)) {
-    if (Number.isNaN(number(column)))
-      return `${column} must be a whole number, not "${cell(column)}"`;
-    if (column !== 'points' && number(column) < 0) return `${column} can't be below 0`;
+    if (Number.isNaN(readNumber(column)))
+      return `${column} must be a whole number, not "${readCell(column)}"`;
+    if (column !== 'points' && readNumber(column) < 0) return `${column} can't be below 0`;
   }
-  const [played, won, lost] = [number('played'), number('won'), number('lost')];
+  const [played, won, lost] = [readNumber('played'), readNumber('won'), readNumber('lost')];
   if (won + lost > played) return `${won} won and ${lost} lost are more than ${played} played`;
-  return { participantName, played, won, lost, points: number('points') };
+  return { participantName, played, won, lost, points: readNumber('points') };
 }
 
 /** Reads a spreadsheet's CSV, or refuses with each bad row by its number in the spreadsheet. */

@@ -20,6 +20,10 @@ test.each([
     '#, POINTS ,Lost,Won,Played,Participant,Notes\n1,18,1,6,7, Peña / Muñoz ,\n2,-1,6,0,7,=1+1,"late, twice"',
   ],
   ["the app's headings and decimals", 'Team;P;W;L;Pts\nPeña / Muñoz;7;6;1;18,00\n=1+1;7.0;0;6;−1'],
+  [
+    'scientific and accounting formats',
+    'Team,MP,W,L,Pts\nPeña / Muñoz,7E+00,6,1,1.8E+01\n=1+1,7,0,6,(1)',
+  ],
 ])('a file with %s reads the same', (_name, text) => {
   expect(readStandingsFile(text)).toEqual([
     { participantName: 'Peña / Muñoz', played: 7, won: 6, lost: 1, points: 18 },
@@ -36,6 +40,7 @@ test.each([
     'Row 6: points must be a whole number, not "2.5".',
   ],
   [`${HEADER}\nA,1,1,0,1.000`, 'Row 2: points must be a whole number, not "1.000".'],
+  [`${HEADER}\nA,1,1,0,1.5E+00`, 'Row 2: points must be a whole number, not "1.5E+00".'],
   [`${HEADER}\nA,1,1`, 'Row 2: lost must be a whole number'],
   [`${HEADER}\nA,1,-1,0,3`, "Row 2: won can't be below 0."],
   [`${HEADER}\nA,1,1,1,3`, 'Row 2: 1 won and 1 lost are more than 1 played.'],
