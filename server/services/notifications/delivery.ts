@@ -14,8 +14,8 @@ import { selectNotifications } from './inbox';
 // After an outage, older news is left to the inbox.
 const PUSH_HOURS = 24;
 
-/** Leaves out what a late delivery would get wrong: an offer that has ended, play that is off. */
-const selectStillTrue = (ctx: Context, ids: string[]) =>
+/** Excludes reminders, offers and slot alerts that became obsolete while their job was queued. */
+const selectDeliverable = (ctx: Context, ids: string[]) =>
   selectNotifications(ctx)
     .innerJoin('users', 'users.id', 'notifications.userId')
     .select(['users.language', 'users.email'])
@@ -25,8 +25,11 @@ const selectStillTrue = (ctx: Context, ids: string[]) =>
         when notice ->> 'kind' = 'reminder' then exists (select from bookings
           where bookings.id = (notice ->> 'subjectId')::uuid and status = 'confirmed'
             and starts_at = (notice ->> 'at')::timestamptz and starts_at > ${ctx.now})
-        when notice ->> 'kind' in ('waitlistOffer', 'slotFreed')
-          then (notice ->> 'at')::timestamptz > ${ctx.now}
+        when notice ->> 'kind' = 'waitlistOffer' then exists (select from enrollments
+          where program_id = (notice ->> 'subjectId')::uuid and status = 'offered'
+            and enrollments.user_id = notifications.user_id
+            and least(offer_expires_at, (notice ->> 'at')::timestamptz) > ${ctx.now})
+        when notice ->> 'kind' = 'slotFreed' then (notice ->> 'at')::timestamptz > ${ctx.now}
         else true end`,
     );
 
@@ -37,7 +40,7 @@ export async function sendNoticeMail(
   ctx: ServerContext,
   { notificationId }: Jobs['noticeMail'],
 ): Promise<void> {
-  const notification = await selectStillTrue(ctx, [notificationId]).executeTakeFirst();
+  const notification = await selectDeliverable(ctx, [notificationId]).executeTakeFirst();
   if (!notification?.email) return;
   const { headline, body } = inOwnLanguage(notification);
   const t = translatorFor(notification.language);
@@ -47,7 +50,7 @@ export async function sendNoticeMail(
 
 /** Tokens are read now and not when the job was made: the phone may have changed hands since. */
 async function address(ctx: Context, { deliveries }: Jobs['push']) {
-  const notifications = await selectStillTrue(
+  const notifications = await selectDeliverable(
     ctx,
     deliveries.map((one) => one.notificationId),
   )
