@@ -21,6 +21,8 @@ export function trustProxies(setting: string): ProxyTrust | undefined {
 
 /** An IPv4 address, or an IPv6 /64, since one subscriber holds all of that. */
 export function networkOf(request: IncomingMessage, trust: ProxyTrust = () => false): string {
+  // Node reports no address for a connection that the client has already reset.
+  if (request.socket.remoteAddress === undefined) return 'unknown';
   // Some proxies add the caller's port, which is new with every connection.
   const caller = proxyAddress(request, trust).replace(/^(?:([\d.]+)|\[(.+)\]):\d+$/, '$1$2');
   if (!ipaddr.isValid(caller)) return 'unknown';

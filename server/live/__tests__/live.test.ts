@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { connect } from 'node:net';
 import { sql } from 'kysely';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
+import { livePath } from '@splitstep/shared/api/routes';
 import { liveCloseCodes } from '@splitstep/shared/api/values';
 import { backendForFile } from '../../../test/support/backendForFile';
 import { createClub } from '../../../test/support/club';
@@ -73,4 +76,24 @@ test('when the listener drops, apps are sent to reconnect and events flow again'
     .toBe(sees.socket.OPEN);
   await commit((tx) => tellClub(tx, club.id, 'standings'));
   await expect.poll(() => topicsOf(sees)).toEqual(['standings']);
+});
+
+test('a client that resets its connection during the handshake does not crash the server', async () => {
+  const member = await (await createClub(backend)).addMember();
+  const onUncaughtException = vi.fn();
+  process.once('uncaughtExceptionMonitor', onUncaughtException);
+  const { hostname, port } = new URL(backend.url);
+  const connection = connect(Number(port), hostname);
+  await once(connection, 'connect');
+
+  connection.write(
+    `GET ${livePath(member.clubId)} HTTP/1.1\r\nHost: ${hostname}\r\n` +
+      'Connection: Upgrade\r\nUpgrade: websocket\r\nSec-WebSocket-Version: 13\r\n' +
+      'Sec-WebSocket-Key: AAAAAAAAAAAAAAAAAAAAAA==\r\n\r\n',
+  );
+  connection.resetAndDestroy();
+  // By the time a later socket is ready, the server has handled the reset one.
+  await member.watch();
+
+  expect(onUncaughtException).not.toHaveBeenCalled();
 });
