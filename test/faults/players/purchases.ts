@@ -4,7 +4,8 @@ import type { Player } from './player';
 export async function orderProduct(player: Player): Promise<void> {
   const { expected, random, callApi } = player;
   const { items } = await callApi('listProducts');
-  const { sku } = random.pickItem(items.flatMap((product) => product.variants));
+  const variants = items.flatMap((product) => product.variants);
+  const { sku } = random.pickItem(variants.filter(({ stock }) => stock > 0));
   const lines = [{ sku, qty: 1 + random.nextInteger(2) }];
   const { order, checkout } = await callApi('createOrder', { lines });
   expected.orders.set(order.id, { ...order, status: 'cancelled' });
