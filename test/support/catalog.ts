@@ -71,3 +71,9 @@ export async function placeOrder(
   await member.pay(checkout, method);
   return member.call('getOrder', { id: order.id });
 }
+
+/** The stock of `sku` that the shop shows, which excludes reserved items. */
+export async function getStock(member: Member, sku: string) {
+  const { items } = await member.call('listProducts');
+  return items.flatMap(({ variants }) => variants).find((variant) => variant.sku === sku)?.stock;
+}
