@@ -67,6 +67,14 @@ function findSyntaxFaults(document: Document, source: string) {
   return faults;
 }
 
+/** YAML would treat a lone CR or a no-break space, common in pasted text, as part of a value. */
+const normalizeText = (text: string) =>
+  text
+    .normalize('NFC')
+    .replace(/^\uFEFF/, '')
+    .replace(/\r\n?/g, '\n')
+    .replaceAll('\u00A0', ' ');
+
 export interface ReadFile {
   file: ClubFile;
   locate: (objection: Objection) => Mistake;
@@ -74,7 +82,7 @@ export interface ReadFile {
 
 /** Checks all that can be checked without the database, and throws every mistake at once. */
 export function readClubFile(text: string): ReadFile {
-  const source = text.normalize('NFC').replace(/^\uFEFF/, '');
+  const source = normalizeText(text);
   const lineCounter = new LineCounter();
   const document = parseDocument(source, {
     schema: 'failsafe',
@@ -96,11 +104,18 @@ export function readClubFile(text: string): ReadFile {
     const cause = 'a character cannot be read; save the file as UTF-8';
     throw new ClubFileError([{ line: lineAt(garbled), cause }]);
   }
+  // A tab causes follow-on errors on the lines around it, which would hide the cause.
+  const tabErrors = document.errors.filter(({ code }) => code === 'TAB_AS_INDENT');
+  if (tabErrors.length > 0) {
+    const cause = 'indent with spaces, not tabs';
+    throw new ClubFileError(tabErrors.map(({ pos }) => ({ line: lineAt(pos[0]), cause })));
+  }
   const faults = findSyntaxFaults(document, source);
   const mistakes: Mistake[] = faults.map(({ at, cause }) => ({ line: lineAt(at), cause }));
   if (faults.some((fault) => fault.isFatal)) throw new ClubFileError(mistakes);
 
   const values: unknown = document.toJS({ maxAliasCount: 1000 });
+  if (values === null) throw new ClubFileError([{ cause: 'The file is empty' }]);
   const schema = clubFileSchema(outlineSchema.parse(values));
   const { data: file, error } = schema.safeParse(values, { error: describeShape });
   mistakes.push(...(error?.issues ?? []).flatMap(toObjections).map(locate));

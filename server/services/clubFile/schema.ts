@@ -31,7 +31,9 @@ const hours = z.array(section(weeklySlots).transform(pastMidnight));
 const offByDefault = flag.default(false);
 
 const details = {
-  slug: key,
+  slug: key
+    .normalize('NFKC')
+    .regex(/^[\p{L}\p{N}][\p{L}\p{M}\p{N}_-]*$/u, 'must be letters, digits and hyphens'),
   name,
   timezone,
   joinCode: text(64).toUpperCase(),

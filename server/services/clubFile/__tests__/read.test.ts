@@ -33,6 +33,9 @@ test('amounts are parsed as minor units', () => {
 
 test.each([
   ['CRLF', example.replaceAll('\n', '\r\n')],
+  ['CR', example.replaceAll('\n', '\r')],
+  ['no-break spaces', example.replaceAll(' ', '\u00A0')],
+  ['a full-width letter in the slug', example.replace('slug: l', 'slug: ｌ')],
   ['a byte-order mark', `\uFEFF${example}`],
   ['decomposed accents', example.normalize('NFD')],
   ['an accent in a sport', example.replaceAll('sport: padel', 'sport: Pádel')],
@@ -92,11 +95,12 @@ test('every error is reported at once, with its line number', () => {
 
 test.each([
   ['an unknown currency', example.replace('USD', 'dollars'), 'currency must be a currency code'],
-  ['an empty file', '', 'Line 1: The file must be a set of "key: value" entries'],
+  ['an empty file', '', 'The file is empty'],
+  ['a period in the slug', example.replace('slug: lakeside', 'slug: lakeside.'), 'slug must be'],
   [
     'a tab',
     example.replace('  phone', '\tphone'),
-    `Line ${findLineNumber('phone')}: Tabs are not allowed`,
+    `Line ${findLineNumber('phone')}: indent with spaces`,
   ],
   ['an unresolved alias', example.replace('note: Indoor', 'note: *New'), 'needs quotes'],
   ['a Windows code page', Buffer.from(example, 'latin1').toString(), 'save the file as UTF-8'],
