@@ -6,6 +6,8 @@ export const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri'];
 export const WEEKEND = ['sat', 'sun'];
 export const EVERY_DAY = [...WEEKDAYS, ...WEEKEND];
 
+const WEDNESDAY = 3;
+
 export type Calendar = ReturnType<typeof createCalendar>;
 
 /** A `dayOffset` counts days from the date of `now` in `timezone`: -1 is yesterday. */
@@ -15,6 +17,9 @@ export function createCalendar(now: Instant, timezone: string) {
     now,
     getDate,
     getWeekday: (dayOffset: number) => EVERY_DAY[weekdayOf(getDate(dayOffset)) - 1],
+    /** The Wednesday of the week that is `weekOffset` weeks from the current one. */
+    getWednesday: (weekOffset: number) =>
+      getDate(weekOffset * 7 + WEDNESDAY - weekdayOf(getDate(0))),
     getInstant: (dayOffset: number, timeOfDay: string) =>
       instantAt(getDate(dayOffset), time.parse(timeOfDay), timezone),
   };

@@ -18,7 +18,7 @@ const getRandomFraction = (seed: string) => hash('sha1', seed, 'buffer').readUIn
 /** Highest in the evening, and lower for each day further ahead. */
 function getBookingProbability(dayOffset: number, minuteOfDay: number): number {
   const isEvening = minuteOfDay >= 16 * 60 && minuteOfDay < 21 * 60;
-  return (isEvening ? 0.3 : 0.13) * 0.8 ** dayOffset;
+  return (isEvening ? 0.3 : 0.22) * 0.8 ** dayOffset;
 }
 
 function ignoreUnavailableSlot(error: unknown): void {

@@ -1,3 +1,4 @@
+import { join } from 'node:path';
 import type { ServerContext } from '../../server/services/core/context';
 import type { LocalProcessor } from '../../test/standIns/localProcessor';
 import { createDemoClub } from './demoClub';
@@ -5,6 +6,9 @@ import { buildHarborFile } from './harbor/clubFile';
 import { seedHarbor } from './harbor/seed';
 import { NORTHSIDE_FILE } from './northside';
 import { seedSol, SOL_FILE } from './sol';
+
+/** The caller of `seedDemo` serves this directory at `picturesUrl`. */
+export const PICTURES_DIRECTORY = join(import.meta.dirname, 'pictures');
 
 /** Applies three club files and fills the clubs through the real services, dated from `ctx.now`. */
 export async function seedDemo(

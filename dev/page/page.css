@@ -1,3 +1,13 @@
+@font-face {
+  font-family: Inter;
+  font-weight: 400;
+  src: url('fonts/400Regular/Inter_400Regular.ttf');
+}
+@font-face {
+  font-family: Inter;
+  font-weight: 700;
+  src: url('fonts/700Bold/Inter_700Bold.ttf');
+}
 :root {
   color-scheme: light dark;
   --page: light-dark(#eff4f1, #101714);
@@ -111,8 +121,9 @@ input {
   margin: 12px 0;
 }
 button {
+  flex: auto;
   min-height: 44px;
-  padding: 0 12px;
+  padding: 0 8px;
   border: 0;
   border-radius: 12px;
   background: var(--tint);

@@ -25,7 +25,10 @@ function renderList(id, items) {
 function formatOffset(minutes) {
   if (minutes === 0) return 'The real time.';
   const hours = Math.floor(minutes / 60);
-  return `${Math.floor(hours / 24)} d ${hours % 24} h ${minutes % 60} min ahead of the real time.`;
+  const parts = Object.entries({ d: Math.floor(hours / 24), h: hours % 24, min: minutes % 60 })
+    .filter(([, count]) => count > 0)
+    .map(([unit, count]) => `${count} ${unit}`);
+  return `${parts.join(' ')} ahead of the real time.`;
 }
 
 function formatDelivery({ recipient = 'Push', sentAt }) {

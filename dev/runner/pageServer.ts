@@ -5,9 +5,11 @@ import express from 'express';
 import { z } from 'zod';
 import { createProcessorRoutes } from '../../test/standIns/processorServer';
 import { DEMO_LOGINS } from '../demo/players';
+import { PICTURES_DIRECTORY } from '../demo/seed';
 import type { DevSettings } from './settings';
 import type { StandIns } from './standIns';
 
+const FONTS_DIRECTORY = join(import.meta.dirname, '../../node_modules/@expo-google-fonts/inter');
 const MAX_MESSAGES = 100;
 const MINUTES_PER_YEAR = 525_600;
 
@@ -30,7 +32,8 @@ export async function startPageServer(
 
   const app = express();
   app.use('/processor', createProcessorRoutes(processor));
-  app.use('/pictures', express.static(join(import.meta.dirname, '../demo/pictures')));
+  app.use('/pictures', express.static(PICTURES_DIRECTORY));
+  app.use('/fonts', express.static(FONTS_DIRECTORY));
   app.use(express.static(join(import.meta.dirname, '../page')), express.json());
   app.get('/state', (_request, response) => response.json(getState()));
   app.post('/clock', (request, response) => {

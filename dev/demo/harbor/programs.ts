@@ -11,7 +11,7 @@ Net Gains,7,3,4,9
 Golden Point,7,1,6,4
 Double Fault,6,0,6,1`;
 
-export const buildPrograms = ({ getDate, getWeekday }: Calendar) => [
+export const buildPrograms = ({ getDate, getWednesday, getWeekday }: Calendar) => [
   {
     key: 'padel-league',
     kind: 'league',
@@ -20,8 +20,8 @@ export const buildPrograms = ({ getDate, getWeekday }: Calendar) => [
     description: 'Doubles, all levels. One match every Wednesday, and a finals night to finish.',
     capacity: 16,
     price: 120,
-    start: getDate(-49),
-    end: getDate(55),
+    start: getWednesday(-7),
+    end: getWednesday(7),
     sessions: [{ days: ['wed'], from: '19:00', to: '21:00', courts: ['padel-3', 'padel-4'] }],
   },
   {
