@@ -59,7 +59,12 @@ export async function seatFriends(
   const holds = booking.openGame ? await listShareHolds(tx, booking.id) : [];
   const otherHolds = holds.filter(({ userId }) => !friends.includes(userId));
   if (friends.length > unheldPlaces(booking, otherHolds)) refuse('booking_full');
-  const members = await selectInvitable(tx).where(isAnyOf('users.id', friends)).execute();
+  // The row locks keep a guest from leaving the club before the invite commits. A hold skips
+  // them: it has locked its owner, so players who invite each other would deadlock.
+  const members = await selectInvitable(tx)
+    .where(isAnyOf('users.id', friends))
+    .$if(booking.status === 'confirmed', (query) => query.forShare())
+    .execute();
   if (members.length < friends.length) refuse('guest_not_a_member');
   await placeGuests(tx, booking, friends, 'invited');
   return friends;

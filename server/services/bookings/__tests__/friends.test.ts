@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { backendForFile } from '../../../../test/support/backendForFile';
 import { outcomes } from '../../../../test/support/client';
 import { createClub } from '../../../../test/support/club';
+import { whileMemberIsLocked } from '../../../../test/support/locks';
 import { transact } from '../../core/transaction';
 import { leaveOthersBookings } from '../guests';
 
@@ -121,6 +122,36 @@ describe('friends', () => {
     expect(await outcomes(adds)).toEqual(['booking_full', 'ok']);
     expect((await ana.call('getBooking', { id })).guests).toHaveLength(3);
     expect((await Promise.all(friends.slice(2).map(kinds))).flat()).toEqual(['invited']);
+  });
+
+  test('cannot be invited and leave the club concurrently', async () => {
+    const [owner, guest] = await (await createClub(backend)).addMembers(2);
+    const { id } = await owner.book();
+    let results;
+
+    await whileMemberIsLocked(backend, guest, async (untilWaiting) => {
+      results = outcomes([
+        guest.call('leaveClub'),
+        owner.call('addGuests', { id, guestIds: [guest.id] }),
+      ]);
+      await untilWaiting(2);
+    });
+
+    expect(await results).toBeOneOf([
+      ['guest_not_a_member', 'ok'],
+      ['ok', 'still_upcoming'],
+    ]);
+  });
+
+  test('can invite each other concurrently', async () => {
+    const [ana, ben] = await (await createClub(backend)).addMembers(2);
+
+    const results = await outcomes([
+      ana.book({ guestIds: [ben.id] }),
+      ben.book({ court: 'padel-2', guestIds: [ana.id] }),
+    ]);
+
+    expect(results).toEqual(['ok', 'ok']);
   });
 
   test('can be taken off every booking of others, unpaid ones too', async () => {
