@@ -5,7 +5,7 @@ export const SMALL_GROUP_CAPACITY = 6;
 export const STANDINGS_CSV = `Team,Played,Won,Lost,Points
 Glass Wall,7,6,1,18
 Lob City,7,5,2,15
-Maya Chen / Jo Okafor,7,5,2,14
+Chen / Okafor,7,5,2,14
 Bandeja Bros,7,4,3,12
 Net Gains,7,3,4,9
 Golden Point,7,1,6,4
