@@ -49,9 +49,12 @@ export function ListRow({
     clsx(
       'min-h-14 flex-1 flex-row items-center gap-3 px-3.5 py-2.5',
       action && 'pr-2',
-      disabled && onPress && 'opacity-50',
+      disabled && onPress && !choice && 'opacity-50',
     ),
   );
+  // A disabled choice dims only its indicator, so that its text stays readable.
+  const trailingElement =
+    disabled && choice ? <View style={tw`opacity-40`}>{trailing}</View> : trailing;
   const content = (
     <>
       {icon ? <Icon name={icon} size={22} color={danger ? 'danger' : 'primary'} /> : leading}
@@ -70,7 +73,7 @@ export function ListRow({
           {trailing}
         </Text>
       ) : (
-        trailing
+        trailingElement
       )}
       {chevron && <Icon name="chevron-forward" size={18} color="muted" />}
     </>

@@ -33,9 +33,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
                 aria-selected={selected}
                 spokenLabel={label}
                 onPress={() => navigation.navigate(route.name, route.params)}
-                style={tw`grow items-center gap-1 pb-2 pt-3`}
+                style={tw`grow items-center gap-1 px-1 pb-2 pt-3`}
               >
-                <View style={tw`w-13 items-center`}>
+                <View style={tw`w-10 items-center`}>
                   <Icon
                     name={selected ? tab.icon : `${tab.icon}-outline`}
                     size={24}
