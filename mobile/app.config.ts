@@ -5,7 +5,10 @@ import type { ExpoConfig } from 'expo/config';
 import { parseApiUrl } from './src/api/parseApiUrl';
 import { brandColors } from './src/constants/brand';
 
-const { API_URL, GOOGLE_SERVICES_JSON, GOOGLE_SERVICES_PLIST, NODE_ENV } = process.env;
+const isDevelopment = process.env.NODE_ENV === 'development';
+const apiUrl = parseApiUrl(process.env.API_URL, { allowHttp: isDevelopment });
+const androidFirebaseFile = process.env.GOOGLE_SERVICES_JSON;
+const iosFirebaseFile = process.env.GOOGLE_SERVICES_PLIST;
 
 /** Both stores require a higher number for each upload. */
 const BUILD_NUMBER = 1;
@@ -17,7 +20,7 @@ const calendarUsageDescription = {
 
 // These plugins fail the prebuild of a platform that has no Firebase configuration file.
 const firebasePlugins =
-  GOOGLE_SERVICES_JSON || GOOGLE_SERVICES_PLIST
+  androidFirebaseFile || iosFirebaseFile
     ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics']
     : [];
 
@@ -32,7 +35,7 @@ const config: ExpoConfig = {
   backgroundColor: brandColors.shell,
   primaryColor: brandColors.hero,
   icon: './assets/icon.png',
-  extra: { apiUrl: parseApiUrl(API_URL, { allowHttp: NODE_ENV === 'development' }) },
+  extra: { apiUrl },
   locales: {
     en: { ios: { NSCalendarsUsageDescription: calendarUsageDescription.en } },
     es: { ios: { NSCalendarsUsageDescription: calendarUsageDescription.es } },
@@ -41,13 +44,13 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     buildNumber: String(BUILD_NUMBER),
     supportsTablet: true,
-    googleServicesFile: GOOGLE_SERVICES_PLIST,
+    googleServicesFile: iosFirebaseFile,
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APP_ID,
     versionCode: BUILD_NUMBER,
-    googleServicesFile: GOOGLE_SERVICES_JSON,
+    googleServicesFile: androidFirebaseFile,
     // The offline cache contains personal data.
     allowBackup: false,
     adaptiveIcon: {

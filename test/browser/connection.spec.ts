@@ -3,7 +3,7 @@ import { expect, test } from './support/fixtures';
 import { expectAccessible, snap } from './support/looks';
 import { goOffline, goOnline, untilStored } from './support/phone';
 
-const getBalance = (page, amount) => page.getByText(amount).first();
+const getBalance = (page, amount) => page.getByText(amount, { exact: true });
 
 async function topUpCredit(member, amount) {
   const { checkout } = await member.call('createTopUp', { amount });
