@@ -1,4 +1,4 @@
-import { checkDeliveries, checkNoPendingWork } from './backgroundWork';
+import { checkInvitePushes, checkNoPendingWork, checkOfferMails } from './backgroundWork';
 import { retryCheck, type Check } from './check';
 import { checkAudit, checkCardCharges, checkCardRefunds, checkPaymentCoverage } from './money';
 import { checkGrids, checkOverlaps } from './slots';
@@ -36,7 +36,8 @@ export const FINAL_CHECKS: Record<string, Check> = {
   'The audit is clean': checkAudit,
   "Card payments equal the processor's charges": checkCardCharges,
   "Card refunds equal the processor's refunds": checkCardRefunds,
-  'Every push and mail is delivered': checkDeliveries,
+  'Every invite is pushed': checkInvitePushes,
+  'Every open waitlist offer is mailed': checkOfferMails,
   'The run covers every kind of purchase and payment': checkPaymentCoverage,
   'No operation fails unexpectedly': async ({ players }) => players.flatMap(({ errors }) => errors),
 };
