@@ -1,12 +1,11 @@
-import { skipToken, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
 import { Platform } from 'react-native';
 import { api } from '../api/client';
 import { myKey, queryClient } from '../api/queryClient';
 import { recordPermissionRequest, usePushPermissionStore } from '../stores/pushPermission';
 import { useMe } from './account';
-import { upcomingBookingsQuery } from './bookings';
-import { useClub } from './clubs';
+import { useUpcomingBookings } from './bookings';
 import { uncached } from './reads';
 import { useServices } from './services';
 
@@ -47,15 +46,13 @@ export function useRequestPushPermission(): () => Promise<void> {
   }, [push, crashReporter]);
 }
 
-/** Requests the permission once per installation, when the player first owns a confirmed booking. */
+/** Requests the permission once per installation, when the player first owns a booking. */
 export function usePermissionRequestAfterBooking() {
   const userId = useMe().id;
-  const { data: bookings = [] } = useInfiniteQuery(upcomingBookingsQuery(useClub().id));
+  const { data: bookings = [] } = useUpcomingBookings();
   const wasRequested = usePushPermissionStore((state) => state.wasRequested);
   const requestPermission = useRequestPushPermission();
-  const hasBooked = bookings.some(
-    ({ ownerId, status }) => ownerId === userId && status === 'confirmed',
-  );
+  const hasBooked = bookings.some(({ ownerId }) => ownerId === userId);
 
   useEffect(() => {
     if (hasBooked && !wasRequested) void requestPermission();

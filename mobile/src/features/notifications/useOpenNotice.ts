@@ -1,14 +1,10 @@
 import type { NoticeLink } from '@splitstep/shared/api/noticeLink';
-import { router } from 'expo-router';
+import { router, useSegments } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../components/toast';
 import { useActiveClub, useMyClubs } from '../../hooks/clubs';
 import { switchClub } from '../../stores/session';
 import { getNoticeRoute } from './noticeRoutes';
-
-export function popToTabs() {
-  if (router.canDismiss()) router.dismissAll();
-}
 
 /**
  * Returns a function that activates the club of `link` and opens its screen. That function returns
@@ -18,18 +14,25 @@ export function useOpenNotice(): (link: NoticeLink) => boolean {
   const { t } = useTranslation();
   const activeClub = useActiveClub();
   const { data: clubs = [] } = useMyClubs();
+  // Not `router.canDismiss()`, which is false on a screen that a deep link opened at launch.
+  const [currentScreen = '(tabs)'] = useSegments();
 
   return (link) => {
     const club = clubs.find(({ id }) => id === link.clubId);
     if (!club) return false;
-    if (club.id !== activeClub?.id) {
+    const route = getNoticeRoute(link);
+    const isOtherClub = club.id !== activeClub?.id;
+
+    // Navigating to a tab from a stacked screen would push a second tab navigator.
+    const opensTab = route.pathname === '/book';
+    // Stacked screens show the active club's records. Only the inbox spans all clubs.
+    const invalidatesStack = isOtherClub && currentScreen !== 'inbox';
+    if (currentScreen !== '(tabs)' && (opensTab || invalidatesStack)) router.dismissAll();
+
+    if (isOtherClub) {
       switchClub(club.id);
       showToast({ message: t('notifications.switchedClub', { club: club.name }) });
     }
-
-    const route = getNoticeRoute(link);
-    // Navigating to a tab from a stacked screen would push a second tab navigator.
-    if (route.pathname === '/book') popToTabs();
     router.navigate(route);
     return true;
   };

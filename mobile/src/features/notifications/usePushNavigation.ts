@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useStage } from '../../hooks/account';
-import { useActiveClub } from '../../hooks/clubs';
 import { refetchInbox } from '../../hooks/notifications';
 import { useServices } from '../../hooks/services';
 import type { PushMessage } from '../../ports/push';
 import { parseNoticeLink } from './noticeRoutes';
-import { popToTabs, useOpenNotice } from './useOpenNotice';
+import { useOpenNotice } from './useOpenNotice';
 
 /**
  * Opens the screen of a tapped push, or the inbox if it has none. Call it in the root layout: the
@@ -15,7 +14,6 @@ import { popToTabs, useOpenNotice } from './useOpenNotice';
 export function usePushNavigation() {
   const { push } = useServices();
   const stage = useStage();
-  const activeClub = useActiveClub();
   const openNotice = useOpenNotice();
 
   const handleMessage = useEffectEvent(({ data, opened }: PushMessage) => {
@@ -24,8 +22,6 @@ export function usePushNavigation() {
     if (!opened) return;
 
     const link = parseNoticeLink(data);
-    // Stacked screens show the active club's records, which do not exist in another club.
-    if (link?.clubId !== activeClub?.id) popToTabs();
     const wasOpened = link !== undefined && openNotice(link);
     if (!wasOpened) router.navigate('/inbox');
   });

@@ -22,7 +22,9 @@ export function formatSchedule(program: Program, format: Format): string {
     return dotted(format.dateWithWeekday(startsAt), format.timeRange(startsAt, endsAt));
   }
   const weeklyTimes = weekly.map((range) => formatWeeklyRange(range, format));
-  return dotted(...weeklyTimes, format.dateRange(start, end));
+  // Non-breaking spaces make a narrow card wrap before the date range instead of inside it.
+  const dateRange = format.dateRange(start, end).replaceAll(' ', '\u00a0');
+  return dotted(...weeklyTimes, dateRange);
 }
 
 /** "2 spots left", "Full · 3 waiting", or the reason that enrollment is not open. */

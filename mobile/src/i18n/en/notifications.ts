@@ -21,7 +21,7 @@ export const notifications = {
   },
   permission: {
     title: 'Notifications are off',
-    homeMessage: 'Your reminders show here on Home instead.',
+    homeMessage: 'Your reminders show here instead.',
     settingsMessage: 'Allow them on this phone to get alerts.',
     waitlistMessage: 'Allow them to hear when a spot opens.',
     turnOn: 'Turn on',

@@ -1,14 +1,12 @@
 import { isReminderTime } from '@splitstep/shared/rules/reminders';
 import { minutesBetween } from '@splitstep/shared/utils/instant';
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { NoticeCard } from '../../components/NoticeCard';
 import { Section } from '../../components/Section';
-import { upcomingBookingsQuery } from '../../hooks/bookings';
-import { useClub } from '../../hooks/clubs';
+import { useUpcomingBookings } from '../../hooks/bookings';
 import { useFormat } from '../../hooks/format';
 import { useNotificationPreferences } from '../../hooks/notifications';
 import { useNow } from '../../hooks/now';
@@ -22,10 +20,8 @@ function DueReminders() {
   const format = useFormat();
   const now = useNow();
   const { data: preferences } = useNotificationPreferences();
-  const { data: bookings = [] } = useInfiniteQuery(upcomingBookingsQuery(useClub().id));
-  const dueBookings = bookings.filter(
-    ({ status, start }) => status === 'confirmed' && isReminderTime(start, now),
-  );
+  const { data: bookings = [] } = useUpcomingBookings();
+  const dueBookings = bookings.filter(({ start }) => isReminderTime(start, now));
   if (dueBookings.length === 0 || preferences?.reminders === false) return null;
   return (
     <Section

@@ -68,13 +68,17 @@ export function NotificationRow({ notification, isNew, onPress }: NotificationRo
         <Icon name={icon} color={ink} />
       </View>
       <View style={tw`flex-1 gap-0.5`}>
-        <Text variant="label">{title}</Text>
+        <View style={tw`flex-row gap-2`}>
+          <Text variant="label" style={tw`flex-1`}>
+            {title}
+          </Text>
+          {isNew && <View style={tw`mt-1.5 h-2.5 w-2.5 rounded-full bg-primary`} />}
+        </View>
         <Text variant="caption">{body}</Text>
         <Text variant="caption" color="muted">
           {origin}
         </Text>
       </View>
-      {isNew && <View style={tw`mt-1.5 h-2.5 w-2.5 rounded-full bg-primary`} />}
     </Touchable>
   );
 }

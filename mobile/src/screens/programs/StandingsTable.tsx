@@ -10,12 +10,12 @@ import { useTheme } from '../../constants/theme';
 const MAX_FONT_SCALE = 1.3;
 
 const COLUMNS = [
-  { field: 'rank', layout: 'min-w-7', weight: 'regular' },
+  { field: 'rank', layout: 'min-w-6.5', weight: 'regular' },
   { field: 'participantName', layout: 'flex-1', weight: 'semibold' },
-  { field: 'played', layout: 'min-w-[10%] text-right', weight: 'regular' },
-  { field: 'won', layout: 'min-w-[10%] text-right', weight: 'regular' },
-  { field: 'lost', layout: 'min-w-[10%] text-right', weight: 'regular' },
-  { field: 'points', layout: 'min-w-[14%] pl-1 text-right', weight: 'bold' },
+  { field: 'played', layout: 'min-w-[11%] text-right', weight: 'regular' },
+  { field: 'won', layout: 'min-w-[11%] text-right', weight: 'regular' },
+  { field: 'lost', layout: 'min-w-[11%] text-right', weight: 'regular' },
+  { field: 'points', layout: 'min-w-[15%] pl-1 text-right', weight: 'bold' },
 ] as const;
 
 interface StandingsTableProps {
