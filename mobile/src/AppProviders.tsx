@@ -22,8 +22,9 @@ function ActiveClub({ children }: { children: ReactNode }) {
 
   // Pinned, so that joining a club that sorts earlier does not move the player there.
   useEffect(() => {
-    if (club && !activeClubId) switchClub(club.id);
-  }, [club, activeClubId]);
+    // Read from the store: a child effect may have switched clubs for the push that launched the app.
+    if (club && !useSession.getState().activeClubId) switchClub(club.id);
+  }, [club]);
 
   return <ActiveClubContext value={club}>{children}</ActiveClubContext>;
 }

@@ -54,7 +54,8 @@ export function NotificationRow({ notification, isNew, onPress }: NotificationRo
   // Not `useFormat`: the notification's club can be in another time zone than the active club.
   const format = createFormat({ locale, timezone: club.timezone, currency: club.currency });
   const { title, body } = wordNotice(notification, t, locale);
-  const origin = dotted(club.name, `${format.day(createdAt, now)}, ${format.time(createdAt)}`);
+  const isToday = format.localDate(createdAt) === format.localDate(now);
+  const origin = dotted(club.name, isToday ? format.time(createdAt) : format.day(createdAt, now));
   const { icon, tone } = APPEARANCES[notice.kind];
   const { surface, ink } = tones[tone];
 
