@@ -23,6 +23,7 @@ import { CourtHeader } from './CourtHeader';
 import { ROW_HEIGHT } from './gridLayout';
 import { GridRow } from './GridRow';
 import { buildGridRows, type Row } from './gridRows';
+import { useCellStyles } from './useCellStyles';
 import { useHorizontalScroll, useStickyLeftStyle } from './useHorizontalScroll';
 
 interface CourtGridProps {
@@ -44,11 +45,12 @@ function ScrollableGrid(props: CourtGridProps & { rows: Row[] }) {
   const format = useFormat();
   const { layout, scrollX, handleScroll } = useHorizontalScroll(grid.courts.length);
   const stickyLeftStyle = useStickyLeftStyle(scrollX);
+  const styles = useCellStyles(layout.columnWidth);
   const listRef = useRef<FlashListRef<Row>>(null);
   const courts = grid.courts
     .slice(layout.startColumnIndex, layout.endColumnIndex)
     .map(({ id, name }) => ({ id, name }));
-  const rowProps = { courts, layout, scrollX, t, format, onSelectCell };
+  const rowProps = { courts, layout, styles, scrollX, t, format, onSelectCell };
 
   function findAnchorIndex() {
     const anchorTime = scrollAnchor.getState();

@@ -1,4 +1,5 @@
 export const ROW_HEIGHT = 48;
+export const CELL_MARGIN = 2;
 export const GUTTER_WIDTH = 48;
 /** `ROW_HEIGHT` is fixed, so font scaling inside the grid is capped. */
 export const MAX_FONT_SCALE = 1.25;
@@ -7,7 +8,7 @@ const RIGHT_MARGIN = 6;
 const MIN_COLUMN_WIDTH = 66;
 /** The visible fraction of the last column, which signals that the grid scrolls horizontally. */
 const PARTIAL_COLUMN = 0.5;
-const OVERSCAN_COLUMN_COUNT = 2;
+const OVERSCAN_COLUMN_COUNT = 1;
 
 export type GridLayout = ReturnType<typeof computeGridLayout>;
 

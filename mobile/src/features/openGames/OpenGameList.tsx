@@ -28,7 +28,7 @@ export function OpenGameList({ games, onSelect }: OpenGameListProps) {
           subtitle={dotted(
             format.time(game.start),
             firstName(game.ownerName),
-            t('together.countOf', { taken: game.players, total: game.capacity }),
+            `${game.players}/${game.capacity}`,
           )}
           action={
             <Button

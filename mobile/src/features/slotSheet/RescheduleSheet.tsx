@@ -59,6 +59,8 @@ export function RescheduleSheet({
     onPaid: onRescheduled,
   });
 
+  const isUnchanged =
+    selection.courtId === booking.courtId && start === booking.start && slot.end === booking.end;
   const priceChange = classifyDifference(difference);
   return (
     <Sheet
@@ -72,6 +74,7 @@ export function RescheduleSheet({
           slot={slot}
           pay={pay}
           action={t('bookings.move.confirm')}
+          disabled={isUnchanged}
           policy={describeCancelPolicy(booking.terms, start, now)}
           onClose={onClose}
         />

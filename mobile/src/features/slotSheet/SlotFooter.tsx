@@ -12,11 +12,12 @@ interface SlotFooterProps {
   pay: Pay;
   policy: string;
   action?: string;
+  disabled?: boolean;
   onClose: () => void;
 }
 
 /** Renders `policy` and the pay button, or `slot.refusal` if the slot is unavailable. */
-export function SlotFooter({ slot, pay, policy, action, onClose }: SlotFooterProps) {
+export function SlotFooter({ slot, pay, policy, action, disabled, onClose }: SlotFooterProps) {
   const { t } = useTranslation();
   if (slot.refusal && !pay.isLocked) {
     const isRefunded = pay.setback?.kind === 'refunded';
@@ -34,7 +35,7 @@ export function SlotFooter({ slot, pay, policy, action, onClose }: SlotFooterPro
   return (
     <>
       <Notice message={policy} />
-      <PayButton pay={pay} action={action} disabled={!slot.offer && !pay.isLocked} />
+      <PayButton pay={pay} action={action} disabled={disabled || (!slot.offer && !pay.isLocked)} />
     </>
   );
 }

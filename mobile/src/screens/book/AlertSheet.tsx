@@ -86,16 +86,18 @@ export function AlertSheet({ sport, date, starts, onClose }: AlertSheetProps) {
         </>
       }
     >
-      <ChoiceGroup spokenLabel={t('together.alerts.when')}>
-        {presets.map((preset) => (
-          <Chip
-            key={preset.name}
-            label={t(`book.dayParts.${preset.name}`)}
-            selected={preset.firstIndex === firstIndex && preset.lastIndex === lastIndex}
-            onPress={() => setRange(preset)}
-          />
-        ))}
-      </ChoiceGroup>
+      {presets.length > 1 && (
+        <ChoiceGroup spokenLabel={t('together.alerts.when')}>
+          {presets.map((preset) => (
+            <Chip
+              key={preset.name}
+              label={t(`book.dayParts.${preset.name}`)}
+              selected={preset.firstIndex === firstIndex && preset.lastIndex === lastIndex}
+              onPress={() => setRange(preset)}
+            />
+          ))}
+        </ChoiceGroup>
+      )}
       <ListCard>
         <ListRow
           title={t('together.alerts.from')}
