@@ -15,7 +15,7 @@ function Fact({ name, value }: { name: string; value: string }) {
   return (
     <View accessible style={tw`flex-row gap-4`}>
       <Text color="muted">{name}</Text>
-      <Text variant="label" selectable style={tw`flex-1 text-right`}>
+      <Text variant="label" selectable style={tw`min-w-0 flex-1 text-right`}>
         {value}
       </Text>
     </View>

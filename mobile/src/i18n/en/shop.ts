@@ -10,7 +10,7 @@ export const shop = {
   items_one: '{{count}} item',
   items_other: '{{count}} items',
   total: 'Total',
-  pickup: 'Pickup at the club desk. Your receipt has the code to show.',
+  pickup: "Pickup at the club desk, with your receipt's code.",
   product: {
     options: 'Options',
     quantity: 'Quantity',
@@ -56,7 +56,7 @@ export const shop = {
       pending: "This order hasn't been paid yet.",
       cancelled: "This order wasn't completed.",
       paid: "Pickup at the club desk. We'll tell you when it's ready.",
-      ready: 'Ready for pickup. Show this code at the club desk.',
+      ready: 'Ready for pickup. Show this code at the desk.',
       collected: 'You picked this up. Enjoy!',
       refunded: 'The club has refunded this order.',
     },

@@ -28,7 +28,7 @@ export const shop: Translation<typeof english> = {
   },
   cart: {
     title: 'Carrito',
-    view: 'Ver carrito',
+    view: 'Carrito',
     emptyTitle: 'Tu carrito está vacío',
     emptyMessage: 'Lo que añadas en la tienda te espera aquí.',
     remove: 'Quitar {{name}}',

@@ -29,14 +29,14 @@ export function CartRow({ line, isShort, onChange }: CartRowProps) {
     <View style={tw`flex-row gap-3 p-3.5`}>
       <ProductPicture url={line.imageUrl} size={72} />
       <View style={tw`flex-1 gap-2`}>
-        <View style={tw`flex-row gap-2`}>
-          <View style={tw`flex-1`}>
-            <Text variant="label">{name}</Text>
-            <Text variant="caption" color="muted">
+        <View>
+          <Text variant="label">{name}</Text>
+          <View style={tw`flex-row items-center gap-2`}>
+            <Text variant="caption" color="muted" style={tw`flex-1`}>
               {label}
             </Text>
+            {stock !== null && <Text variant="label">{format.money(price * qty)}</Text>}
           </View>
-          {stock !== null && <Text variant="label">{format.money(price * qty)}</Text>}
         </View>
         {isShort && (
           <Notice

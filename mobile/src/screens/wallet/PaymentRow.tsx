@@ -39,6 +39,7 @@ export function PaymentRow({ payment, onPress }: { payment: Payment; onPress: ()
       subtitle={subtitle}
       spokenLabel={spoken(title, subtitle, paid, returned)}
       onPress={onPress}
+      chevron={false}
       trailing={
         <View style={tw`max-w-2/5 items-end`}>
           <Text variant="label">{paid}</Text>
