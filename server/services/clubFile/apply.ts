@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { lockResources } from '../claims/claims';
+import { sealClosures } from '../closures/closures';
 import { loadClub } from '../clubs/setup';
 import type { ClubContext, Context } from '../core/context';
 import { tellClub } from '../core/signals';
@@ -89,6 +90,7 @@ async function apply(outer: Tx, read: ReadFile): Promise<Applied> {
   ];
   if (objections.length > 0) throw new ClubFileError(objections.map(locate));
 
+  await sealClosures(tx);
   await stopRetiredRenewals(tx);
   tellClub(tx, club.id, 'club');
   const changes = [

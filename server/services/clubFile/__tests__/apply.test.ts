@@ -2,6 +2,8 @@ import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import { backendForFile } from '../../../../test/support/backendForFile';
 import { createClub } from '../../../../test/support/club';
+import { createClinic } from '../../../../test/support/programs';
+import { closeCourts } from '../../closures/close';
 import { loadClub } from '../../clubs/setup';
 import { applyClubFile } from '../apply';
 
@@ -105,6 +107,20 @@ test("a later apply does not reset stock, even if the SKU's letter case differs"
   expect((await ana.call('listProducts')).items[0].variants).toEqual([
     { sku: 'TEE-M', label: 'Medium', stock: 2 },
   ]);
+});
+
+test("a closed court stays closed during a removed program's session", async () => {
+  const { club } = await createClinic(backend);
+  const ana = await club.addMember();
+  await closeCourts(club.context(), {
+    courtIds: [club.courtId('padel-1')],
+    start: club.at('2027-03-10 17:00'),
+    end: club.at('2027-03-10 21:00'),
+  });
+
+  await club.change({ programs: [] });
+
+  await expect(ana.hold({ at: '2027-03-10 18:00' })).rejects.toMatchObject({ code: 'slot_taken' });
 });
 
 test('a retired plan stops renewing', async () => {
