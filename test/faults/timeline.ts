@@ -1,7 +1,7 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import type { DurationLikeObject } from 'luxon';
 
-export const OPERATIONS_PER_ROUND = 1000;
+const OPERATIONS_PER_ROUND = 1000;
 
 // A five-minute hold therefore expires after 600 operations, however fast the machine is.
 const OPERATION_DURATION = { milliseconds: 500 };
