@@ -11,7 +11,7 @@ export interface Credentials {
   token: () => string;
 }
 
-export type CallApi = <N extends RouteName>(name: N, request?: object) => Promise<Reply<N>>;
+type CallApi = <N extends RouteName>(name: N, request?: object) => Promise<Reply<N>>;
 
 export const getRetryDelayMs = () => randomInt(100, 500);
 
