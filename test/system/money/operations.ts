@@ -4,6 +4,8 @@ import { markOrder } from '../../../server/services/shop/desk';
 import { openPackCheckout, openPlanCheckout } from '../../support/catalog';
 import { MEMBER_COUNT } from './scenario';
 
+const REFUSAL_STATUSES = [402, 403, 404, 409, 422];
+
 const pickItem = (items, index) => items[index % items.length];
 
 async function completeCheckout(scenario, member, checkout, { method, outcome }) {
@@ -27,9 +29,9 @@ async function completeCheckout(scenario, member, checkout, { method, outcome })
   }
 }
 
-/** Rethrows everything except a declined card and a 4xx reply to a well-formed request. */
+/** Rethrows everything except a declined card and a refusal by a business rule. */
 function ignoreRefusal(error) {
-  const isRefusal = error.code === 'declined' || (error.status > 400 && error.status < 500);
+  const isRefusal = error.code === 'declined' || REFUSAL_STATUSES.includes(error.status);
   if (!isRefusal) throw error;
 }
 

@@ -1,6 +1,7 @@
 import { addDays, dateAt } from '@splitstep/shared/utils/clubTime';
 import { CLUB_TEE, COURT_PACK, COURT_PLAN } from '../../support/catalog';
 import { EVERY_DAY } from '../../support/clubFile';
+import { createPlayer } from '../../support/player';
 import { createClinic } from '../../support/programs';
 
 export const MEMBER_COUNT = 4;
@@ -13,6 +14,21 @@ const COURTS = [
   { key: 'padel-1', name: 'Padel 1', sport: 'padel', capacity: 4, ratePerHour: 40.01 },
   { key: 'padel-2', name: 'Padel 2', sport: 'padel', capacity: 4, ratePerHour: 25.55 },
 ];
+
+/** A concurrent clock jump expires a request's token. Like the app, retry with a new one. */
+async function createRetryingPlayer(backend) {
+  const player = await createPlayer(backend);
+  async function callWithRetry(...args) {
+    const sentAt = backend.clock.now();
+    try {
+      return await player.call(...args);
+    } catch (error) {
+      if (error.status !== 401 || backend.clock.now() === sentAt) throw error;
+      return callWithRetry(...args);
+    }
+  }
+  return { ...player, call: callWithRetry };
+}
 
 /** A small club that sells everything, so that random operations often contend. */
 export async function createScenario(backend) {
@@ -35,6 +51,10 @@ export async function createScenario(backend) {
       policy: { cancelHours: 48, rescheduleHours: 1 },
     },
   );
-  const members = await club.addMembers(MEMBER_COUNT, { credit: 15_000 });
+  const members = await Promise.all(
+    Array.from({ length: MEMBER_COUNT }, async () =>
+      club.admit(await createRetryingPlayer(backend), { credit: 15_000 }),
+    ),
+  );
   return { backend, club, clinic, members, getDate, undeliveredReceipts: [] };
 }
