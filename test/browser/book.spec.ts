@@ -7,7 +7,9 @@ test('a club without courts says so', async ({ backend, openApp }) => {
   const club = await createClub(backend, { courts: [] });
   const page = await openApp(await club.addMember(), { path: '/book' });
 
-  await expect(page.getByText("This club hasn't published courts yet")).toBeVisible();
+  await expect(
+    page.getByRole('heading', { name: "This club hasn't published courts yet" }),
+  ).toBeVisible();
 });
 
 test("a lesson is booked at the coach's rate", async ({ backend, openApp }) => {

@@ -130,4 +130,5 @@ test('Past lists a cancelled booking', async ({ backend, openApp }) => {
   await getTab(page, 'Past').click();
 
   await expect(getButton(page, 'Padel 1, Wednesday, March 3, 10:00 AM, Cancelled')).toBeVisible();
+  await checkScreen(page, 'bookings-past');
 });

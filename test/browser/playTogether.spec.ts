@@ -62,6 +62,28 @@ test('a member sees an open game on Home live and joins in two taps', async ({
   expect(backend.processor.books(club.id).charged).toEqual([4000, 1000]);
 });
 
+test('a member joins a free game from the list and leaves it again', async ({
+  backend,
+  openApp,
+}) => {
+  const club = await createClub(backend);
+  const owner = await club.addMember({ name: 'Maya Chen' });
+  const { id } = await owner.book();
+  await owner.call('openGame', { id, level: 'any', note: '' });
+  const page = await openApp(await club.addMember({ name: 'Jo Okafor' }));
+  await getButton(page, 'See all open games').click();
+  await checkScreen(page, 'open-games');
+  await getButton(page, "Join Maya Chen's game").click();
+  await getButton(page, 'Confirm').click();
+
+  await getButton(page, 'Leave game').click();
+  await checkScreen(page, 'leave-game-sheet');
+  await page.getByRole('dialog').getByRole('button', { name: 'Leave game' }).click();
+
+  await expect(getButton(page, "Join Maya Chen's game")).toBeVisible();
+  expect((await owner.call('getBooking', { id })).guests).toMatchObject([{ status: 'declined' }]);
+});
+
 test("a slot alert's notification opens the sheet of the freed slot", async ({
   backend,
   openApp,

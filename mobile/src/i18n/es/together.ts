@@ -51,7 +51,7 @@ export const together: Translation<typeof english> = {
     title: 'Dividir el coste',
     summary: 'Pide a cada amigo una parte igual',
     ways: 'Pago entre {{ways}}',
-    progress: '{{amount}} cada uno · pagadas: {{paidCount}} de {{shareCount}}',
+    progress: '{{amount}} cada uno · {{paidCount}} de {{shareCount}} pagadas',
     playerCount: 'Jugadores que pagan',
     friendPays: 'Cada amigo paga',
     ownerPays: 'Tu parte',
@@ -60,7 +60,7 @@ export const together: Translation<typeof english> = {
     lockWarning:
       'Cuando un amigo haya pagado, no podrás cambiar la hora ni el reparto, ni quitar a ese amigo.',
     stop: 'Dejar de dividir',
-    paid: 'Parte pagada',
+    paid: 'Pagada',
     due: 'Parte pendiente',
     yoursDue: 'Tu parte está pendiente',
     asked: 'El coste se divide. Tu parte es {{amount}}.',

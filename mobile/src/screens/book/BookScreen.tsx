@@ -5,10 +5,10 @@ import { dateAt, type LocalDate } from '@splitstep/shared/utils/clubTime';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { EmptyState } from '../../components/EmptyState';
 import { Segments } from '../../components/Segments';
 import { useTheme } from '../../constants/theme';
 import { GridSkeleton } from '../../features/grid/GridSkeleton';
+import { NoCourts } from '../../features/grid/NoCourts';
 import { useBookableDate } from '../../features/grid/useBookableDate';
 import { SlotSheet } from '../../features/slotSheet/SlotSheet';
 import type { SlotSelection } from '../../features/slotSheet/useSlotOffers';
@@ -54,11 +54,7 @@ function BookContent() {
     setSelection(linkedSlot);
   });
 
-  if (sports.length === 0) {
-    return (
-      <EmptyState icon="grid-outline" title={t('book.noCourts')} message={t('book.noCourtsHint')} />
-    );
-  }
+  if (sports.length === 0) return <NoCourts />;
 
   const types = BOOKING_TYPES.filter((type) => offersType(features, type));
   const type = types.find((offered) => offered === selectedType) ?? 'court';

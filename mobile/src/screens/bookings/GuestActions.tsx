@@ -22,7 +22,7 @@ export function GuestActions({ booking }: { booking: Booking }) {
   if (isInvited) {
     return (
       <InviteActions
-        bookingId={booking.id}
+        booking={booking}
         onReplied={(status) => {
           if (status === 'declined') router.back();
         }}

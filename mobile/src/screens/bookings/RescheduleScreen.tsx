@@ -38,7 +38,7 @@ function RescheduleGrid({ booking }: { booking: Booking }) {
   const selectCell = useCallback(
     (courtId: string, start: Instant) =>
       setSelection({ type, sport, courtId, start, coachId: coachId ?? undefined }),
-    [type, sport, coachId],
+    [type, sport, coachId, setSelection],
   );
   const returnToBooking = () => router.dismissTo(`/bookings/${booking.id}`);
 

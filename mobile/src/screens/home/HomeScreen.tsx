@@ -1,3 +1,4 @@
+import { NoCourts } from '../../features/grid/NoCourts';
 import { Screen } from '../../features/status/Screen';
 import { useClub } from '../../hooks/clubs';
 import { Announcements } from './Announcements';
@@ -22,6 +23,7 @@ export function HomeScreen() {
       <OpenGamesSection />
       <Announcements />
       <ClubToday />
+      {club.sports.length === 0 && <NoCourts />}
     </Screen>
   );
 }
