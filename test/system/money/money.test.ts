@@ -66,6 +66,7 @@ test(
     await fc.assert(fc.asyncProperty(stepsArbitrary, checkInvariants), {
       seed: SEED,
       numRuns: RUN_COUNT,
+      unbiased: true,
       // Shrinking needs repeatable failures, and the seed does not fix the order within a step.
       endOnFailure: true,
     });
