@@ -3,6 +3,7 @@ import { ACTIVE_STATUSES } from '@splitstep/shared/rules/enrollment';
 import { netPaid, planRefund } from '@splitstep/shared/rules/refund';
 import { isAnyOf } from '../../database/expressions';
 import { releaseTime } from '../claims/claims';
+import { sealClosures } from '../closures/closures';
 import type { ClubContext } from '../core/context';
 import { tellClub, tellPlayers } from '../core/signals';
 import { transact, type Tx } from '../core/transaction';
@@ -54,6 +55,8 @@ export function cancelProgram(
     for (const session of await listSessions(tx, program.id)) {
       if (session.end > tx.now) await releaseTime(tx, session.id, 'all');
     }
+    // A closure that overlaps a released session must claim that time, or it becomes bookable.
+    await sealClosures(tx);
     tellClub(tx, tx.club.id, 'programs');
     return { title: program.title, ...outcome };
   });
