@@ -22,8 +22,8 @@ export function formatSchedule(program: Program, format: Format): string {
     return dotted(format.dateWithWeekday(startsAt), format.timeRange(startsAt, endsAt));
   }
   const weeklyTimes = weekly.map((range) => formatWeeklyRange(range, format));
-  // Non-breaking spaces make a narrow card wrap before the date range instead of inside it.
-  const dateRange = format.dateRange(start, end).replaceAll(' ', '\u00a0');
+  // No-break spaces and a word joiner make a narrow card wrap before the date range, not inside it.
+  const dateRange = format.dateRange(start, end).replaceAll(' ', '\u00a0').replace('–', '–\u2060');
   return dotted(...weeklyTimes, dateRange);
 }
 

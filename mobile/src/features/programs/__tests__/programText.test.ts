@@ -19,7 +19,7 @@ test.each([
 ])('formatSchedule returns "%s"', (expected, overrides) => {
   const schedule = formatSchedule({ ...program, ...overrides }, format);
 
-  expect(schedule.replaceAll('\u00a0', ' ')).toBe(expected);
+  expect(schedule.replaceAll('\u00a0', ' ').replace('\u2060', '')).toBe(expected);
 });
 
 test.each([
