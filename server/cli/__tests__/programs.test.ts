@@ -42,6 +42,17 @@ test('cancel-program --yes refunds the enrolled players', async () => {
   expect(backend.processor.books(club.id).refunded).toEqual([4000]);
 });
 
+test("a closed court stays closed during a cancelled program's session", async () => {
+  const { club, members } = await createClinic(backend, { players: 1 });
+  await runCommand(['close', club.slug, 'padel-1', '--date', '2027-03-10', '--yes']);
+
+  await runCommand(['cancel-program', club.slug, 'clinic', '--yes']);
+
+  await expect(members[0].hold({ at: '2027-03-10 18:00' })).rejects.toMatchObject({
+    code: 'slot_taken',
+  });
+});
+
 test("standings publishes a spreadsheet's CSV", async () => {
   const { club, clinic, members } = await createClinic(backend, { kind: 'league', players: 1 });
   writeFile(
