@@ -1,6 +1,7 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { refuse } from '@splitstep/shared/api/errors';
 import type { Input, Reply } from '@splitstep/shared/api/types';
+import { lockMember } from '../clubs/membership';
 import type { ClubContext, PlayerContext } from '../core/context';
 import { tellPlayers } from '../core/signals';
 import { transact, type Tx } from '../core/transaction';
@@ -39,8 +40,13 @@ export function updateSubscription(
   return transact(ctx, async (tx) => {
     const { status, renewable } = await lockSubscription(tx, id);
     if (status === 'cancelled' || (autoRenew && !renewable)) refuse('plan_ended');
-    if (autoRenew) await changeSubscription(tx, id, { autoRenew });
-    else await switchOff(tx, sql`id = ${id}`);
+    if (autoRenew) {
+      // Leaving, barring or a deletion request may have committed since authorization.
+      await lockMember(tx);
+      await changeSubscription(tx, id, { autoRenew });
+    } else {
+      await switchOff(tx, sql`id = ${id}`);
+    }
     return selectOwnSubscriptions(tx).where('subscriptions.id', '=', id).executeTakeFirstOrThrow();
   });
 }

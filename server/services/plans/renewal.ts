@@ -8,6 +8,7 @@ import { transactOnce } from '../core/idempotency';
 import type { Tx } from '../core/transaction';
 import { describeCheckout, listOpenCheckouts, openCheckout } from '../payments/checkouts';
 import type { Seller } from '../payments/seller';
+import { isPlanOffered } from './sale';
 import {
   changeSubscription,
   lockSubscription,
@@ -41,6 +42,7 @@ export function renewSubscription(
     const subscription = await lockSubscription(tx, id);
     if (subscription.status === 'cancelled' || !subscription.renewable) refuse('plan_ended');
     if (subscription.status !== 'past_due') refuse('nothing_to_renew');
+    if (!isPlanOffered(tx, subscription.planIncludes)) refuse('feature_off');
     if (subscription.chargingCheckoutId) refuse('renewal_under_way');
     const [open] = await listOpenCheckouts(tx, id);
     return { checkout: open ? describeCheckout(open) : await openRenewal(tx, subscription) };

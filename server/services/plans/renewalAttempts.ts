@@ -7,6 +7,7 @@ import { notify } from '../notifications/notify';
 import { listOpenCheckouts, voidCheckouts } from '../payments/checkouts';
 import { endSubscription } from './planEnd';
 import { openRenewal } from './renewal';
+import { isPlanOffered } from './sale';
 import {
   changeSubscription,
   lockSubscription,
@@ -98,7 +99,14 @@ export async function startAttempt(
     await setDueAt(tx, subscriptionId, addMinutes(tx.now, ATTEMPT_TIMEOUT_MINUTES));
     return { checkoutId: chargingCheckoutId, savedCard: chargingCard };
   }
-  if (!autoRenew || isGracePeriodOver(tx, subscription)) {
+  // `dueAt` is too early if the club's time zone has changed since the period was paid.
+  const periodEnd = instantAt(subscription.renewsAt, 0, tx.club.timezone);
+  if (tx.now < periodEnd) {
+    await setDueAt(tx, subscriptionId, periodEnd);
+    return null;
+  }
+  const shouldRenew = autoRenew && isPlanOffered(tx, subscription.planIncludes);
+  if (!shouldRenew || isGracePeriodOver(tx, subscription)) {
     await endSubscription(tx, subscription);
     return null;
   }

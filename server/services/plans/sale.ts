@@ -20,13 +20,13 @@ const selectPlans = ({ db, club }: ClubContext) =>
     .where('clubId', '=', club.id)
     .where('retired', '=', false);
 
-/** A plan goes off sale when all that it includes is switched off. */
-const isOffered = ({ club }: ClubContext, { includes }: MembershipPlan) =>
+/** A plan is neither sold nor renewed while every booking type in `includes` is switched off. */
+export const isPlanOffered = ({ club }: ClubContext, includes: MembershipPlan['includes']) =>
   includes.length === 0 || includes.some((type) => offersType(club.features, type));
 
 export async function listPlans(ctx: ClubContext): Promise<Reply<'listPlans'>> {
   const plans = await selectPlans(ctx).orderBy('position').execute();
-  return { items: plans.filter((plan) => isOffered(ctx, plan)) };
+  return { items: plans.filter((plan) => isPlanOffered(ctx, plan.includes)) };
 }
 
 export function subscribe(
@@ -36,7 +36,7 @@ export function subscribe(
   return transactOnce(ctx, async (tx) => {
     const plan = await selectPlans(tx).where('id', '=', planId).executeTakeFirst();
     if (!plan) refuse('not_found');
-    if (!isOffered(tx, plan)) refuse('feature_off');
+    if (!isPlanOffered(tx, plan.includes)) refuse('feature_off');
     const held = await selectOwnSubscriptions(tx).where('planId', '=', planId).executeTakeFirst();
     if (held) refuse('already_subscribed');
     const checkout = await openCheckout(tx, {

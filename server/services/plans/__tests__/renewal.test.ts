@@ -3,6 +3,7 @@ import { afterEach, describe, expect, test } from 'vitest';
 import { backendForFile } from '../../../../test/support/backendForFile';
 import { buyPlan, CATALOG, COURT_PLAN } from '../../../../test/support/catalog';
 import { createClub } from '../../../../test/support/club';
+import { updateSubscription } from '../autoRenew';
 import { renewDueSubscriptions } from '../renewalSweep';
 
 const backend = await backendForFile();
@@ -140,6 +141,38 @@ describe('automatic renewal', () => {
     expect(await getSubscription()).toBeUndefined();
     expect(getCardTotals().charged).toEqual([2900]);
   });
+
+  test('stops when every feature that the plan includes is switched off', async () => {
+    const { club, getSubscription, getCardTotals, advanceToDate } = await createSubscriber({
+      plan: { includes: ['ballMachine'] },
+    });
+    await club.change({ features: { ballMachine: false } });
+
+    await advanceToDate('2027-04-01');
+
+    expect(await getSubscription()).toBeUndefined();
+    expect(getCardTotals().charged).toEqual([2900]);
+  });
+
+  test("waits for the renewal date in the club's new time zone", async () => {
+    const { club, getCardTotals, advanceToDate } = await createSubscriber();
+    await club.change({ timezone: 'America/Los_Angeles' });
+
+    await backend.travel(club.at('2027-03-31 23:59'));
+    expect(getCardTotals().charged).toEqual([2900]);
+    await advanceToDate('2027-04-01');
+    expect(getCardTotals().charged).toEqual([2900, 2900]);
+  });
+
+  test('is not switched on by a request that was authorized before the player left', async () => {
+    const { club, member, id } = await createSubscriber();
+    const authorizedContext = { ...club.context(), userId: member.id };
+    await member.call('leaveClub');
+
+    await expect(
+      updateSubscription(authorizedContext, { clubId: club.id, id, autoRenew: true }),
+    ).rejects.toMatchObject({ code: 'not_a_member' });
+  });
 });
 
 describe('a renewal is charged exactly once', () => {
@@ -258,6 +291,17 @@ describe('a declined renewal', () => {
     expect(await getSubscription()).toMatchObject({ status: 'past_due' });
     await advanceToDate('2027-04-02');
     expect(await getSubscription()).toMatchObject({ status: 'active', renewsAt: '2027-05-01' });
+  });
+
+  test('cannot be paid manually while every feature that it includes is switched off', async () => {
+    const { club, member, id } = await createPastDueSubscriber({
+      plan: { includes: ['ballMachine'] },
+    });
+    await club.change({ features: { ballMachine: false } });
+
+    await expect(member.call('renewSubscription', { id })).rejects.toMatchObject({
+      code: 'feature_off',
+    });
   });
 
   test('can be paid manually with credit', async () => {
