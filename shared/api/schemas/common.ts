@@ -4,16 +4,16 @@ import { BOOKING_TYPES, LANGUAGES, MAX_AMOUNT, MAX_SEARCH_LENGTH, SPORTS } from 
 
 export const id = z.uuid().toLowerCase();
 
-const inThisCentury = z.refine<string>((value) => value.startsWith('20'), 'Year out of range');
-
 /** Rewritten in UTC with milliseconds, so that instants compare as strings. */
 export const instant = z.iso
   .datetime({ offset: true, abort: true })
-  .check(inThisCentury)
+  .refine((value) => value.startsWith('20'), 'Year out of range')
   .overwrite((value) => new Date(value).toISOString());
 
-/** A calendar day in the club's zone. */
-export const localDate = z.iso.date().check(inThisCentury);
+/** A calendar day in the club's zone. In every zone, each of its times is a valid `instant`. */
+export const localDate = z.iso
+  .date()
+  .refine((value) => value >= '2001-01-01' && value <= '2098-12-31', 'Year out of range');
 
 /** Minor units of the club's currency. */
 export const amount = z.int().min(0).max(MAX_AMOUNT);
