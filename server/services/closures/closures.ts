@@ -29,23 +29,26 @@ export function groundOf(club: ClubSetup, courtIds: string[]): string[] {
   return [...new Set(ground)];
 }
 
-/** Those that have not ended, soonest first. */
-export const listClosures = ({ db, club, now }: ClubContext): Promise<Closure[]> =>
+const selectClosures = ({ db, club, now }: ClubContext) =>
   db
     .selectFrom('closures')
     .select(closureFields)
     .where('clubId', '=', club.id)
     .where('endsAt', '>', now)
     .orderBy('startsAt')
-    .orderBy('id')
-    .execute();
+    .orderBy('id');
+
+/** Those that have not ended, soonest first. */
+export const listClosures = (ctx: ClubContext): Promise<Closure[]> => selectClosures(ctx).execute();
 
 /**
  * Has every closure claim whatever of its time is free. Whoever frees a program's or a closure's
  * time calls it, so that a closed court never opens through a hole.
  */
 export async function sealClosures(tx: Tx<ClubContext>): Promise<void> {
-  for (const { id, courtIds, start, end } of await listClosures(tx)) {
+  // The row lock excludes a closure that `reopenCourts` is deleting: nothing could free its claims.
+  const closures = await selectClosures(tx).forShare().execute();
+  for (const { id, courtIds, start, end } of closures) {
     const resourceIds = groundOf(tx.club, courtIds);
     await lockResources(tx, resourceIds);
     const claims = await listClaims(tx, { resourceIds, start, end });

@@ -7,7 +7,7 @@ import { tellClub } from '../core/signals';
 import { transact, type Tx } from '../core/transaction';
 import { stopRetiredRenewals } from '../plans/autoRenew';
 import { describeChanges, takeSnapshot } from './changes';
-import { claimNewGround, liftClaims } from './ground';
+import { claimNewGround, liftClaims, lockChangedHolders } from './ground';
 import { ClubFileError, type Objection } from './mistakes';
 import { findProgramConflicts } from './programConflicts';
 import { applyPrograms } from './programs';
@@ -75,10 +75,12 @@ async function apply(outer: Tx, read: ReadFile): Promise<Applied> {
   const { club, isNew } = await lockClub(outer, read);
   const before = { ...outer, club };
   const snapshot = await takeSnapshot(before, club.id);
-  const takenTime = await listTakenTime(before);
 
   await saveClub(before, file);
   const tx = { ...outer, club: await loadClub(outer, club.id) };
+  await lockChangedHolders(tx, await listTakenTime(before));
+  // Read again under those locks: a hold may have been paid, or a booking cancelled, meanwhile.
+  const takenTime = await listTakenTime(before);
   const lifted = await liftClaims(tx, takenTime);
   const programs = await applyPrograms(tx, file);
   const objections = [

@@ -2,7 +2,7 @@ import { resourcesOf } from '@splitstep/shared/rules/slots';
 import { overlaps } from '@splitstep/shared/utils/instant';
 import { claimTime, listClaims, releaseTime } from '../claims/claims';
 import type { ClubContext, ClubSetup } from '../core/context';
-import type { Tx } from '../core/transaction';
+import { lockSubject, type Tx } from '../core/transaction';
 import { distinct } from './fields';
 import type { Objection } from './mistakes';
 import { pathTo } from './stranded';
@@ -15,12 +15,23 @@ function groundOf({ kind, courts, coachId, resourceIds }: TakenTime, club: ClubS
   return distinct(present.flatMap((court) => resourcesOf(court, coachId)));
 }
 
+/** The holders that need other resources under the `covers` of `club`. */
+function findChangedHolderIds(club: ClubSetup, all: TakenTime[]): Set<string> {
+  const changed = all.filter(
+    (taken) => groundOf(taken, club).sort().join() !== taken.resourceIds.toSorted().join(),
+  );
+  return new Set(changed.map(({ holderId }) => holderId));
+}
+
+/** Paying and cancelling lock no resource, so only their subject's lock keeps these claims stable. */
+export async function lockChangedHolders(tx: Tx<ClubContext>, all: TakenTime[]): Promise<void> {
+  const holderIds = [...findChangedHolderIds(tx.club, all)].sort();
+  for (const holderId of holderIds) await lockSubject(tx, holderId);
+}
+
 /** Frees the time of every holder whose ground has changed, and returns it to be claimed again. */
 export async function liftClaims(tx: Tx<ClubContext>, all: TakenTime[]): Promise<TakenTime[]> {
-  const changed = all.filter(
-    (taken) => groundOf(taken, tx.club).sort().join() !== taken.resourceIds.toSorted().join(),
-  );
-  const holderIds = new Set(changed.map(({ holderId }) => holderId));
+  const holderIds = findChangedHolderIds(tx.club, all);
   for (const holderId of holderIds) await releaseTime(tx, holderId, 'all');
   return all.filter(({ holderId }) => holderIds.has(holderId));
 }

@@ -136,7 +136,7 @@ const program = (outline: Outline) =>
     price: money(outline),
     start: date,
     end: date,
-    sessions: list(session(outline)),
+    sessions: someOf(session(outline)),
   }).transform((read, ctx) => {
     const { start, end, sessions } = read;
     const object = (message: string, ...path: PropertyKey[]) =>

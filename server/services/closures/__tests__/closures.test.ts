@@ -3,8 +3,9 @@ import { expect, test } from 'vitest';
 import { backendForFile } from '../../../../test/support/backendForFile';
 import { outcomes } from '../../../../test/support/client';
 import { createClub } from '../../../../test/support/club';
+import { waitForBlockedQueries } from '../../../../test/support/locks';
 import { listDayBookings } from '../../bookings/desk';
-import { claimTime } from '../../claims/claims';
+import { claimTime, lockResources } from '../../claims/claims';
 import { transact } from '../../core/transaction';
 import { closeCourts, previewClosure } from '../close';
 import { listClosures, reopenCourts } from '../closures';
@@ -147,6 +148,23 @@ test('reopening frees only the time that no other closure covers', async () => {
 
   expect(await listClosures(club.context())).toEqual([second]);
   expect(await cells()).toBe('..bbcccc..');
+});
+
+test('a court that is reopened while another is being closed stays open', async () => {
+  const { club, close, cells } = await setUp();
+  const { closure } = await close('10:00', '12:00');
+
+  const commands = await transact(club.context(), async (tx) => {
+    await lockResources(tx, closure.courtIds);
+    const reopening = reopenCourts(club.context(), closure.id);
+    await waitForBlockedQueries(backend, 1);
+    const closing = close('10:00', '12:00', ['padel-2']);
+    await waitForBlockedQueries(backend, 2);
+    return [reopening, closing];
+  });
+  await Promise.all(commands);
+
+  expect(await cells()).toBe('..........');
 });
 
 test('players who book while the desk closes end with no booking and all their credit', async () => {

@@ -105,6 +105,11 @@ test.each([
   ['an unresolved alias', example.replace('note: Indoor', 'note: *New'), 'needs quotes'],
   ['a Windows code page', Buffer.from(example, 'latin1').toString(), 'save the file as UTF-8'],
   [
+    'a program without sessions',
+    example.replace(/sessions:\n.*days: \[sat\].*/, 'sessions: []'),
+    'sessions needs at least one entry',
+  ],
+  [
     'a session on no date',
     example.replace('days: [sat]', 'days: [sun]'),
     'days has no day between',

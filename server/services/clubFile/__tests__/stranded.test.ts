@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { backendForFile } from '../../../../test/support/backendForFile';
 import { createClub } from '../../../../test/support/club';
 import { EVERY_DAY } from '../../../../test/support/clubFile';
+import { waitForBlockedQueries } from '../../../../test/support/locks';
 import { auditBooks } from '../../audit/audit';
 import { loadClub } from '../../clubs/setup';
 
@@ -83,6 +84,37 @@ test('adding covers extends an upcoming booking to the covered court', async () 
   await club.change(overlappingCourts);
   await expect(ben.hold({ court: 'pickleball' })).rejects.toMatchObject({ code: 'slot_taken' });
   expect(await auditBooks(backend.context())).toEqual([]);
+});
+
+/** Runs `action` while an apply that adds `covers` is blocked on the club's row. */
+async function addCoversDuring(club, action) {
+  let applying;
+  await backend.db.transaction().execute(async (db) => {
+    await db.selectFrom('clubs').select('id').where('id', '=', club.id).forNoKeyUpdate().execute();
+    applying = club.change(overlappingCourts);
+    await waitForBlockedQueries(backend);
+    await action();
+  });
+  await applying;
+}
+
+test('a hold that is paid while covers are added keeps its slot', async () => {
+  const { club, ana, ben } = await createClubWithBooking();
+  const slot = { court: 'tennis', at: '2027-03-03 14:00' };
+  const { checkout } = await ben.hold(slot);
+
+  await addCoversDuring(club, () => ben.pay(checkout));
+  await backend.travel(checkout.expiresAt);
+
+  await expect(ana.hold(slot)).rejects.toMatchObject({ code: 'slot_taken' });
+});
+
+test('a booking that is cancelled while covers are added frees its slot', async () => {
+  const { club, ana, ben, booking } = await createClubWithBooking();
+
+  await addCoversDuring(club, () => ana.call('cancelBooking', { id: booking.id }));
+
+  expect(await ben.book({ court: 'tennis' })).toMatchObject({ status: 'confirmed' });
 });
 
 test('removing covers frees the covered court only', async () => {
