@@ -23,6 +23,7 @@ function getDeletionEffect(ctx) {
       start,
       refund: previewCancel(ctx, { id }),
     })),
+    shares: [],
     programs: listActiveEnrollments(ctx).map(({ id, programId }) => ({
       ...requireRecord(ctx.club.programs, { id: programId }),
       refund: previewWithdrawal(ctx, { id }),

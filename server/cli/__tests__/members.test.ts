@@ -24,6 +24,18 @@ test('bar without --yes lists the upcoming bookings and changes nothing', async 
   expect(await member.call('getBooking', { id: booking.id })).toEqual(booking);
 });
 
+test('bar warns of a paid share that it does not refund', async () => {
+  const { club, member } = await createMember();
+  const owner = await club.addMember();
+  const { id } = await owner.book({ guestIds: [member.id] });
+  await owner.call('splitCost', { id, ways: 2 });
+  await member.pay((await member.call('takeShare', { id })).checkout);
+
+  const { stdout } = await runCommand(['bar', club.slug, member.email]);
+
+  expect(stdout).toContain('Their $20.00 share of Padel 1');
+});
+
 test('a barred member cannot use or rejoin the club', async () => {
   const { club, member } = await createMember();
 
@@ -87,4 +99,13 @@ test('erase rejects an unknown e-mail address', async () => {
     exitCode: 1,
     stderr: 'No account has the e-mail address nobody@players.test.',
   });
+});
+
+test('erase lists the credit that its cancellations will add', async () => {
+  const { member } = await createMember();
+  await member.book({}, 'credit');
+
+  const { stdout } = await runCommand(['erase', member.email, '--without-request']);
+
+  expect(stdout).toMatch(/Refunds to credit.*\n.*\$40\.00/);
 });

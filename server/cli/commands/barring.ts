@@ -1,10 +1,12 @@
 import type { Command } from 'commander';
+import { describeTime } from '../../i18n/describeTime';
+import { listPaidShares } from '../../services/bookings/shares';
 import { previewUpcomingCancellations } from '../../services/bookings/upcoming';
 import { barMember, unbarMember } from '../../services/departures/leaving';
 import { listEnrollments } from '../../services/programs/withdraw';
 import { EMAIL_HELP, SLUG_HELP } from '../arguments';
 import { findMember } from '../lookup';
-import { formatTable } from '../output';
+import { formatAmount, formatTable } from '../output';
 import type { Runtime } from '../runtime';
 import { formatBookingTable } from '../tables';
 
@@ -24,11 +26,16 @@ export function registerBarringCommands(cli: Command, runtime: Runtime): void {
         Program: title,
         Status: status,
       }));
+      const shareWarnings = (await listPaidShares(ctx)).map(
+        ({ booking, amount }) =>
+          `Their ${formatAmount(ctx, amount)} share of ${booking.courtName}, ${describeTime(booking, ctx.club.timezone)}, is refunded only if another player pays it.`,
+      );
       runtime.printLines(
         ...formatBookingTable(ctx, bookings),
         '',
         ...formatTable(programRows, 'No programs.'),
         '',
+        ...shareWarnings,
       );
       if (!options.yes) {
         runtime.printLines(`Nothing has changed. Add --yes to bar ${email}.`);

@@ -1,6 +1,6 @@
 import type { Command } from 'commander';
 import type { DeletionEffect } from '@splitstep/shared/api/types';
-import { formatMoney } from '@splitstep/shared/utils/money';
+import { formatMoney, sum } from '@splitstep/shared/utils/money';
 import { wallTime } from '../../i18n/describeTime';
 import { listDeletionEffects } from '../../services/departures/accountClosure';
 import { listDeletionRequests } from '../../services/departures/deletionRequests';
@@ -11,17 +11,21 @@ import { findUser } from '../lookup';
 import { formatCount, formatTable } from '../output';
 import type { Runtime } from '../runtime';
 
-function formatEffectTable(effects: DeletionEffect[]): string[] {
-  const rows = effects.map(({ club, credit, packs, bookings, programs }) => ({
+function formatEffectRow({ club, credit, packs, bookings, shares, programs }: DeletionEffect) {
+  const formatTotal = (amounts: number[]) => formatMoney(sum(amounts), club.currency, 'en');
+  const refunds = [...bookings, ...programs].map(({ refund }) => refund);
+  return {
     Club: club.name,
-    Credit: formatMoney(credit, club.currency, 'en'),
+    Credit: formatTotal([credit]),
     Bookings: bookings.length,
     Programs: programs.length,
+    'Refunds to credit': formatTotal(refunds.map(({ toCredit }) => toCredit)),
+    'Refunded sessions': sum(refunds.map(({ packSessions }) => packSessions)),
+    'Paid shares': formatTotal(shares.map(({ amount }) => amount)),
     Packs: packs
       .map((pack) => `${pack.name} (${formatCount(pack.remaining, 'session')})`)
       .join(', '),
-  }));
-  return formatTable(rows, 'Nothing is left to settle.');
+  };
 }
 
 export function registerDeletionCommands(cli: Command, runtime: Runtime): void {
@@ -53,7 +57,10 @@ export function registerDeletionCommands(cli: Command, runtime: Runtime): void {
           `${email} has no deletion request. If they asked outside the app, add --without-request.`,
         );
       }
-      runtime.printLines(...formatEffectTable(await listDeletionEffects(ctx, user.id)));
+      const effects = await listDeletionEffects(ctx, user.id);
+      runtime.printLines(
+        ...formatTable(effects.map(formatEffectRow), 'Nothing is left to settle.'),
+      );
       if (!options.yes) {
         runtime.printLines(`Nothing has changed. Add --yes to erase ${email}.`);
         return;

@@ -8,6 +8,7 @@ import {
   maxSplitWays,
   nextShare,
   owesShare,
+  shareAmount,
   shareBill,
   sharesLeft,
 } from '@splitstep/shared/rules/shares';
@@ -32,7 +33,7 @@ import {
 import { listShareHolds, placeGuests } from './guests';
 import { dropPendingMove } from './move';
 import { noticeOf, requestShares } from './notices';
-import { readBooking } from './select';
+import { readBooking, selectBookings } from './select';
 
 /** `ways: null` removes the split. Repeating the current value is a no-op. */
 export function splitCost(ctx: PlayerContext, { id, ways }: Input<'splitCost'>): Promise<Booking> {
@@ -69,7 +70,16 @@ export async function reserveShare(
   return openCheckout(tx, { ...bill, subjectId: booking.id, label: booking.courtName });
 }
 
-/** A share stays payable after the booking has ended. */
+async function isOwnerErased({ db }: PlayerContext, { ownerId }: Booking): Promise<boolean> {
+  const { email } = await db
+    .selectFrom('users')
+    .select('email')
+    .where('id', '=', ownerId)
+    .executeTakeFirstOrThrow();
+  return email === null;
+}
+
+/** A share stays payable after the booking has ended, while the owner has an account to repay. */
 export function takeShare(
   ctx: MemberContext,
   { id }: Input<'takeShare'>,
@@ -79,8 +89,33 @@ export function takeShare(
     assertIsOn(booking, tx.userId);
     if (booking.status === 'cancelled') refuse('booking_not_active');
     if (!owesShare(booking, tx.userId)) refuse('no_share_due');
+    if (await isOwnerErased(tx, booking)) refuse('no_share_due');
     return { checkout: (await reserveShare(tx, booking)) ?? refuse('no_share_due') };
   });
+}
+
+/** The shares that the player has paid for upcoming bookings, including declined ones. */
+export async function listPaidShares(
+  ctx: PlayerContext,
+): Promise<{ booking: Booking; amount: number }[]> {
+  const bookingIds = ctx.db
+    .selectFrom('bookingGuests')
+    .select('bookingId')
+    .where('userId', '=', ctx.userId)
+    .where('clubId', '=', ctx.club.id)
+    .where('endsAt', '>', ctx.now)
+    .where('sharePaid', '=', true);
+  const bookings = await selectBookings(ctx)
+    .where('id', 'in', bookingIds)
+    .where('bookings.status', '=', 'confirmed')
+    .orderBy('startsAt')
+    .orderBy('id')
+    .$narrowType<{ splitWays: number }>()
+    .execute();
+  return bookings.map((booking) => ({
+    booking,
+    amount: shareAmount(booking.price, booking.splitWays),
+  }));
 }
 
 /** Adds the player to an open game and returns the updated booking. The caller holds its lock. */

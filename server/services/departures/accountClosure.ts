@@ -1,5 +1,6 @@
 import type { DeletionEffect } from '@splitstep/shared/api/types';
 import { dateAt } from '@splitstep/shared/utils/clubTime';
+import { listPaidShares } from '../bookings/shares';
 import { previewUpcomingCancellations } from '../bookings/upcoming';
 import { clubAtRevision } from '../clubs/setup';
 import type { ClubSetup, Context, PlayerContext } from '../core/context';
@@ -27,6 +28,7 @@ async function listJoinedClubs(ctx: Context, userId: string): Promise<ClubSetup[
 async function getDeletionEffect(ctx: PlayerContext): Promise<DeletionEffect> {
   const { club } = ctx;
   const cancellations = await previewUpcomingCancellations(ctx, 'owner');
+  const shares = await listPaidShares(ctx);
   const enrollments = await listEnrollments(ctx);
   const { credit, packs, subscriptions } = await getWallet(ctx);
   const today = dateAt(ctx.now, club.timezone);
@@ -38,6 +40,12 @@ async function getDeletionEffect(ctx: PlayerContext): Promise<DeletionEffect> {
       start,
       refund,
     })),
+    shares: shares.map(({ booking: { id, courtName, start }, amount }) => ({
+      id,
+      title: courtName,
+      start,
+      amount,
+    })),
     programs: enrollments.map(({ programId, title, refund }) => ({ id: programId, title, refund })),
     plans: subscriptions.filter(({ autoRenew }) => autoRenew).map(({ id, name }) => ({ id, name })),
     packs: packs
@@ -47,8 +55,8 @@ async function getDeletionEffect(ctx: PlayerContext): Promise<DeletionEffect> {
   };
 }
 
-const hasEffect = ({ bookings, programs, plans, packs, credit }: DeletionEffect): boolean =>
-  credit > 0 || [bookings, programs, plans, packs].some((items) => items.length > 0);
+const hasEffect = ({ bookings, shares, programs, plans, packs, credit }: DeletionEffect): boolean =>
+  credit > 0 || [bookings, shares, programs, plans, packs].some((items) => items.length > 0);
 
 /** Lists what `closeAccount` would cancel or leave unsettled. Unaffected clubs are omitted. */
 export async function listDeletionEffects(ctx: Context, userId: string): Promise<DeletionEffect[]> {

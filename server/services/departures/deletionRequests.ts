@@ -11,9 +11,13 @@ import { ERASURE_DELAY_HOURS } from './erasure';
 
 const getErasureTime = (requestedAt: Instant) => addHours(requestedAt, ERASURE_DELAY_HOURS);
 
-function formatBalances({ club, credit, packs }: DeletionEffect): string[] {
+function formatBalances({ club, credit, packs, shares }: DeletionEffect): string[] {
   const balances = packs.map(({ name, remaining }) => `${name}, sessions left: ${remaining}`);
   if (credit > 0) balances.unshift(`${formatMoney(credit, club.currency, 'en')} credit`);
+  for (const { title, amount } of shares) {
+    const share = formatMoney(amount, club.currency, 'en');
+    balances.push(`${share} share of ${title}, refunded if another player pays it`);
+  }
   return balances.map((balance) => `- ${club.name}: ${balance}`);
 }
 

@@ -28,6 +28,8 @@ const refreshToken = z.object({ refreshToken: line(200) });
 const deletionEffect = z.object({
   club: z.object({ id, name: z.string(), timezone: z.string(), currency: z.string() }),
   bookings: z.array(z.object({ id, title: z.string(), start: instant, refund: refundQuote })),
+  /** Paid for other players' bookings, and refunded only if someone else pays that share. */
+  shares: z.array(z.object({ id, title: z.string(), start: instant, amount })),
   programs: z.array(z.object({ id, title: z.string(), refund: refundQuote })),
   plans: z.array(z.object({ id, name: z.string() })),
   packs: z.array(z.object({ id, name: z.string(), remaining: z.int() })),

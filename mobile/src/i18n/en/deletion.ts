@@ -16,6 +16,7 @@ export const deletion = {
   },
   effect: {
     booking: 'Will be cancelled',
+    share: 'Your {{amount}} share comes back only if someone else pays it',
     program: 'You give up your spot',
     plan: "Won't renew",
     sessions_one: '{{count}} session',

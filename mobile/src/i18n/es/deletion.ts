@@ -19,6 +19,7 @@ export const deletion: Translation<typeof english> = {
   },
   effect: {
     booking: 'Se cancelará',
+    share: 'Solo recuperas tu parte de {{amount}} si otra persona la paga',
     program: 'Dejas tu plaza',
     plan: 'No se renovará',
     sessions_one: '{{count}} sesión',

@@ -12,7 +12,7 @@ import { dotted } from '../../utils/text';
 export function ClubEffects({ effect }: { effect: DeletionEffect }) {
   const { t } = useTranslation();
   const locale = useLocale();
-  const { club, bookings, programs, plans, packs, credit } = effect;
+  const { club, bookings, shares, programs, plans, packs, credit } = effect;
   const format = createFormat({ locale, timezone: club.timezone, currency: club.currency });
   const hasWalletRefund = [...bookings, ...programs].some(
     ({ refund }) => refund.toCredit > 0 || refund.packSessions > 0,
@@ -37,6 +37,14 @@ export function ClubEffects({ effect }: { effect: DeletionEffect }) {
             icon="calendar-outline"
             title={dotted(title, format.dateWithWeekday(start), format.time(start))}
             subtitle={dotted(t('deletion.effect.booking'), describeRefund(refund))}
+          />
+        ))}
+        {shares.map(({ id, title, start, amount }) => (
+          <ListRow
+            key={id}
+            icon="people-outline"
+            title={dotted(title, format.dateWithWeekday(start), format.time(start))}
+            subtitle={t('deletion.effect.share', { amount: format.money(amount) })}
           />
         ))}
         {programs.map(({ id, title, refund }) => (

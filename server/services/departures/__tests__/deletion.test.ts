@@ -31,6 +31,14 @@ async function listSupportMails(player) {
 const findDeletionRequest = async (player) =>
   (await listDeletionRequests(backend.context())).find(({ userId }) => userId === player.id);
 
+/** Books a 40.00 court, splits it with `guest`, and pays the guest's 20.00 from credit. */
+async function bookWithPaidShare(owner, guest) {
+  const { id } = await owner.book({ guestIds: [guest.id] });
+  const booking = await owner.call('splitCost', { id, ways: 2 });
+  await guest.pay((await guest.call('takeShare', { id })).checkout, 'credit');
+  return booking;
+}
+
 describe('the deletion preview', () => {
   test('lists each cancellation with its refund, and the remaining balances', async () => {
     await ana.book({ at: '2027-03-01 11:00' });
@@ -54,6 +62,20 @@ describe('the deletion preview', () => {
     ]);
   });
 
+  test("lists the share paid for a friend's booking", async () => {
+    const { id, start } = await bookWithPaidShare(ben, ana);
+
+    const [{ shares }] = (await ana.call('previewDeletion')).items;
+    expect(shares).toEqual([{ id, title: 'Padel 1', start, amount: 20_00 }]);
+  });
+
+  test('omits the share of a cancelled booking', async () => {
+    const { id } = await bookWithPaidShare(ben, ana);
+    await ben.call('cancelBooking', { id });
+
+    expect((await ana.call('previewDeletion')).items).toMatchObject([{ shares: [] }]);
+  });
+
   test('includes a club that the player has left only if a balance remains', async () => {
     await (await (await createClub(backend)).admit(ana)).call('leaveClub');
     await ana.call('leaveClub');
@@ -74,9 +96,7 @@ describe('a deletion request', () => {
   });
 
   test('refunds the share that a friend paid', async () => {
-    const { id } = await ana.book({ guestIds: [ben.id] });
-    await ana.call('splitCost', { id, ways: 2 });
-    await ben.pay((await ben.call('takeShare', { id })).checkout, 'credit');
+    await bookWithPaidShare(ana, ben);
     expect(await ben.credit()).toBe(80_00);
 
     await ana.call('requestDeletion');
@@ -129,6 +149,14 @@ describe('a deletion request', () => {
     const [mail] = await listSupportMails(ana);
     expect(mail.text).toContain('Harbor Racket Club: $100.00 credit');
     expect(mail.text).toContain('Harbor Racket Club: Court 10-pack, sessions left: 10');
+  });
+
+  test('mails support a paid share that may still be refunded', async () => {
+    await bookWithPaidShare(ben, ana);
+    await ana.call('requestDeletion');
+
+    const [mail] = await listSupportMails(ana);
+    expect(mail.text).toContain('Harbor Racket Club: $20.00 share of Padel 1');
   });
 
   test('is idempotent', async () => {
@@ -238,6 +266,15 @@ describe('erasure', () => {
     await backend.catchUp();
     await eraseAccount(backend.context(), ana.id);
     expect(await findStoredPersonalData()).toEqual([]);
+  });
+
+  test('stops friends from paying a share to the erased owner', async () => {
+    const { id, end } = await ana.book({ guestIds: [ben.id] });
+    await ana.call('splitCost', { id, ways: 2 });
+    await backend.travel(end);
+    await eraseAccount(backend.context(), ana.id);
+
+    await expect(ben.call('takeShare', { id })).rejects.toMatchObject({ code: 'no_share_due' });
   });
 
   test('keeps the financial rows, and the audit stays clean', async () => {
