@@ -19,6 +19,9 @@ import type { RequestContext, ServerContext } from '../services/core/context';
 import { findStoredReply } from '../services/core/idempotency';
 import { handlers } from './handlers';
 
+// A smaller reply fits TCP's initial congestion window, so compressing it saves no round trip.
+const COMPRESSION_THRESHOLD_BYTES = 13_000;
+
 async function answer(
   ctx: RequestContext,
   throttle: Throttle,
@@ -54,7 +57,7 @@ export function createApi(server: ServerContext, throttle: Throttle): Express {
     helmet(),
     // Any origin may call: a bearer token, unlike a cookie, is never sent on a page's behalf.
     cors({ exposedHeaders: SERVER_TIME_HEADER, maxAge: 7200 }),
-    compression(),
+    compression({ threshold: COMPRESSION_THRESHOLD_BYTES }),
     (_request, response, next) => {
       response
         .setHeader(SERVER_TIME_HEADER, server.clock.now())

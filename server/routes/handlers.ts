@@ -10,7 +10,7 @@ import { shopHandlers } from './shop';
 import { getOpenApi } from './openApi';
 import { walletHandlers } from './wallet';
 
-export const handlers: Partial<Handlers> = {
+export const handlers: Handlers = {
   getHealth,
   getOpenApi,
   ...accountHandlers,

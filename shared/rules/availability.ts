@@ -1,8 +1,8 @@
-import type { Availability, ClaimKind, Sport } from '../api/types';
+import type { Availability, Sport } from '../api/types';
 import { DURATIONS, SLOT_MINUTES } from '../api/values';
 import { addDays, type LocalDate } from '../utils/clubTime';
 import { addMinutes, type TimeRange } from '../utils/instant';
-import { applySlotChanges, FREE } from './grid';
+import { FREE } from './grid';
 import { halfHoursOf, isOpen } from './hours';
 import { rateAt } from './price';
 import { isWorking, judgeKind, resourcesOf, type PlayKind, type Venue } from './slots';
@@ -52,19 +52,8 @@ export function emptyGrid(club: Venue, query: GridQuery): Availability {
   };
 }
 
-/** The resources and the time whose claims show on the grid. Null on a day with no play. */
-export function gridExtent({ starts, taken }: Availability) {
-  const [start, last] = [starts[0], starts.at(-1)];
-  if (!start || !last) return null;
-  return { resourceIds: Object.keys(taken), start, end: addMinutes(last, SLOT_MINUTES) };
+/** The time that the grid covers. Null on a day with no play. */
+export function getGridRange({ starts }: Availability): TimeRange | null {
+  const [start, lastStart] = [starts[0], starts.at(-1)];
+  return start && lastStart ? { start, end: addMinutes(lastStart, SLOT_MINUTES) } : null;
 }
-
-/** Claims on other days and resources are passed over. */
-export const withClaims = (
-  grid: Availability,
-  claims: (TimeRange & { resourceId: string; kind: ClaimKind })[],
-): Availability =>
-  applySlotChanges(
-    grid,
-    claims.map((claim) => ({ ...claim, resourceIds: [claim.resourceId] })),
-  );

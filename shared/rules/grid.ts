@@ -1,6 +1,6 @@
 import type { Availability, Booking, ClaimKind, Slot, SlotChange } from '../api/types';
 import { DURATIONS, SLOT_MINUTES } from '../api/values';
-import { addMinutes, minutesBetween, type Instant } from '../utils/instant';
+import { minutesBetween, type Instant } from '../utils/instant';
 import { priceOf } from './price';
 import { resourcesOf, type BookingWindow } from './slots';
 
@@ -90,24 +90,44 @@ export function offerOnAnyCourt(
 export const openSlots = (grid: Availability, minutes: number, window: BookingWindow): Offer[] =>
   dayStarts(grid).flatMap((start) => offerOnAnyCourt(grid, { start, minutes }, window) ?? []);
 
-/** Returns the same grid if none of the changes touches it. */
-export function applySlotChanges(grid: Availability, changes: SlotChange[]): Availability {
+/** A half-open range in milliseconds since the epoch. */
+export type EpochRange = [start: number, end: number];
+
+interface ResourceRanges {
+  resourceId: string;
+  /** Null marks the ranges as free. */
+  kind: ClaimKind | null;
+  ranges: EpochRange[];
+}
+
+const SLOT_MS = SLOT_MINUTES * 60_000;
+
+/** Marks each cell that a range overlaps at all. Returns the same grid if no cell changes. */
+export function markRanges(grid: Availability, updates: ResourceRanges[]): Availability {
+  const cellStarts = grid.starts.map(Date.parse);
   const taken = { ...grid.taken };
-  for (const { resourceIds, start, end, kind } of changes) {
-    // A claim that takes any part of a half hour takes its cell.
-    const after = addMinutes(start, -SLOT_MINUTES);
-    const first = grid.starts.findIndex((cell) => cell > after);
-    const count = grid.starts.filter((cell) => cell > after && cell < end).length;
-    if (count === 0) continue;
-    const letters = (kind ? LETTERS[kind] : FREE).repeat(count);
-    for (const id of resourceIds) {
-      const row = taken[id];
-      if (row) taken[id] = row.slice(0, first) + letters + row.slice(first + count);
-    }
+  for (const { resourceId, kind, ranges } of updates) {
+    const row = taken[resourceId];
+    if (!row) continue;
+    const letter = kind ? LETTERS[kind] : FREE;
+    const isCovered = (cellStart: number) =>
+      ranges.some(([start, end]) => start < cellStart + SLOT_MS && cellStart < end);
+    taken[resourceId] = cellStarts
+      .map((cellStart, index) => (isCovered(cellStart) ? letter : row[index]))
+      .join('');
   }
   const isSame = Object.keys(taken).every((id) => taken[id] === grid.taken[id]);
   return isSame ? grid : { ...grid, taken };
 }
+
+export const applySlotChanges = (grid: Availability, changes: SlotChange[]): Availability =>
+  markRanges(
+    grid,
+    changes.flatMap(({ resourceIds, start, end, kind }) => {
+      const ranges: EpochRange[] = [[Date.parse(start), Date.parse(end)]];
+      return resourceIds.map((resourceId) => ({ resourceId, kind, ranges }));
+    }),
+  );
 
 /** The grid for moving a booking, which may overlap the time that it leaves. */
 export function withoutBooking(

@@ -21,6 +21,7 @@ create table users (
   created_at timestamptz not null,
   deletion_requested_at timestamptz
 );
+create index on users (search_name, id);
 create index on users (deletion_requested_at) where deletion_requested_at is not null and email is not null;
 
 create table sign_in_codes (

@@ -20,6 +20,11 @@ create table clubs (
   revision uuid not null default gen_random_uuid()
 );
 
+-- Volatile, so it takes a new snapshot: it sees a revision that was committed while the calling
+-- statement waited for a lock.
+create function get_current_revision(club_id uuid) returns uuid language plpgsql volatile
+  as $$ begin return (select revision from clubs where id = club_id); end $$;
+
 create table club_memberships (
   id uuid not null unique default gen_random_uuid(),
   club_id uuid not null references clubs,
@@ -95,4 +100,4 @@ create table claims (
 );
 create index on claims (holder_id);
 create index on claims (expires_at) where expires_at is not null;
-create index on claims (ends_at);
+create index on claims (club_id, ends_at, starts_at);

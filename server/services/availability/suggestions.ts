@@ -11,6 +11,7 @@ import {
   type Instant,
   type TimeRange,
 } from '@splitstep/shared/utils/instant';
+import { compileQuery, type PlayerScope } from '../../database/compileQuery';
 import type { PlayerContext } from '../core/context';
 import { getAvailability } from './availability';
 
@@ -72,12 +73,8 @@ async function findSoonest(
   return [];
 }
 
-export async function listSuggestions(ctx: PlayerContext): Promise<Reply<'listSuggestions'>> {
-  const { db, club, userId, now } = ctx;
-  const [firstSport] = club.sports;
-  if (!firstSport) return { items: [] };
-
-  const booked = await db
+const queryRecentBookings = compileQuery(({ db, club, userId }: PlayerScope) =>
+  db
     .selectFrom('bookings')
     .innerJoin('courts', 'courts.id', 'courtId')
     .select(['type', 'sport', 'courtId', 'startsAt as start', 'endsAt as end'])
@@ -85,8 +82,15 @@ export async function listSuggestions(ctx: PlayerContext): Promise<Reply<'listSu
     .where('bookings.clubId', '=', club.id)
     .where('status', '=', sql.lit('confirmed'))
     .orderBy('endsAt', 'desc')
-    .limit(RECENT_BOOKINGS)
-    .execute();
+    .limit(sql.lit(RECENT_BOOKINGS)),
+);
+
+export async function listSuggestions(ctx: PlayerContext): Promise<Reply<'listSuggestions'>> {
+  const { club, now } = ctx;
+  const [firstSport] = club.sports;
+  if (!firstSport) return { items: [] };
+
+  const booked = await queryRecentBookings(ctx);
   const habit = usualPlay(
     booked.filter(({ type, sport }) => type === 'court' && club.sports.includes(sport)),
     club.timezone,

@@ -4,7 +4,7 @@ import { activeGuests } from '@splitstep/shared/rules/friends';
 import type { ClubContext, PlayerContext } from '../core/context';
 import { tellClub, tellPlayers } from '../core/signals';
 import { lockSubject, type Tx } from '../core/transaction';
-import { selectBookings } from './select';
+import { queryBooking } from './select';
 
 /** Friends know of a booking only once it is paid. */
 export const friendsOn = (booking: Booking): string[] =>
@@ -32,7 +32,7 @@ export function assertOwns(booking: Booking, userId: string): void {
 }
 
 export async function findBooking(ctx: ClubContext, id: string): Promise<Booking> {
-  const booking = await selectBookings(ctx).where('id', '=', id).executeTakeFirst();
+  const [booking] = await queryBooking(ctx, { id });
   return booking?.clubId === ctx.club.id ? booking : refuse('not_found');
 }
 

@@ -1,11 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { sql, type SqlBool } from 'kysely';
 import { refuse } from '@splitstep/shared/api/errors';
-import type { Input, Reply } from '@splitstep/shared/api/types';
+import type { Booking, Input, Reply } from '@splitstep/shared/api/types';
 import { capacityOf } from '@splitstep/shared/rules/friends';
 import { bookingBill } from '@splitstep/shared/rules/price';
 import { nextReminderAt } from '@splitstep/shared/rules/reminders';
 import { judgeSlot, type JudgedSlot } from '@splitstep/shared/rules/slots';
+import type { Instant } from '@splitstep/shared/utils/instant';
+import {
+  compileQuery,
+  type Placeholders,
+  type PlayerScope,
+  type Scope,
+} from '../../database/compileQuery';
+import { getOnlyRow } from '../../database/rows';
 import { assertLooksFree, claimTime, keepHeldTime, releaseTime } from '../claims/claims';
 import type { MemberContext, PlayerContext } from '../core/context';
 import { transactOnce } from '../core/idempotency';
@@ -17,20 +25,32 @@ import { isCovered } from './cover';
 import { inviteOncePaid, seatFriends } from './guests';
 import { bookingFields, readBooking, statusAt } from './select';
 
-/** The caller has locked the member. Holds count, or three could be paid past the limit. */
-async function assertUnderLimit(tx: Tx<PlayerContext>): Promise<void> {
-  const limit = tx.club.policy.maxUpcomingBookings;
-  if (limit === undefined) return;
-  const { count } = await tx.db
-    .selectFrom('bookings')
-    .select(sql<number>`count(*)`.as('count'))
-    .where('ownerId', '=', tx.userId)
-    .where('clubId', '=', tx.club.id)
-    .where('endsAt', '>', tx.now)
-    .where(statusAt(tx.now), '<>', 'cancelled')
-    .executeTakeFirstOrThrow();
-  if (count >= limit) refuse('booking_limit', { count: limit });
+interface NewBooking extends Pick<
+  Booking,
+  'id' | 'type' | 'courtId' | 'coachId' | 'price' | 'capacity'
+> {
+  startsAt: Instant;
+  endsAt: Instant;
+  terms: string;
 }
+
+const insertBooking = compileQuery(
+  ({ db, club, userId, now }: PlayerScope, booking: Placeholders<NewBooking>) => {
+    // Excludes the new row. Holds count, or three of them could be paid past the limit.
+    const upcomingCount = db
+      .selectFrom('bookings')
+      .select(sql<number>`count(*)`.as('count'))
+      .where('ownerId', '=', userId)
+      .where('clubId', '=', club.id)
+      .where('endsAt', '>', now)
+      .where(statusAt(now), '<>', 'cancelled');
+    return db
+      .insertInto('bookings')
+      .values({ ...booking, clubId: club.id, ownerId: userId, createdAt: now })
+      .returning(bookingFields(now))
+      .returning(sql<number>`${upcomingCount}`.as('upcomingCount'));
+  },
+);
 
 async function holdSlot(
   tx: Tx<PlayerContext>,
@@ -40,15 +60,11 @@ async function holdSlot(
   const id = randomUUID();
   const bill = bookingBill({ type, start, price }, await isCovered(tx, { type, start }));
   const checkout = await openCheckout(tx, { ...bill, subjectId: id, label: court.name });
-  await assertUnderLimit(tx);
 
-  const { cancelHours, refundPercentLate, rescheduleHours } = tx.club.policy;
-  const booking = await tx.db
-    .insertInto('bookings')
-    .values({
+  const { cancelHours, refundPercentLate, rescheduleHours, maxUpcomingBookings } = tx.club.policy;
+  const { upcomingCount, ...booking } = getOnlyRow(
+    await insertBooking(tx, {
       id,
-      clubId: tx.club.id,
-      ownerId: tx.userId,
       type,
       courtId: court.id,
       coachId: coach?.id ?? null,
@@ -57,10 +73,11 @@ async function holdSlot(
       price: bill.amount,
       terms: JSON.stringify({ cancelHours, refundPercentLate, rescheduleHours }),
       capacity: capacityOf(type, court),
-      createdAt: tx.now,
-    })
-    .returning(bookingFields(tx.now))
-    .executeTakeFirstOrThrow();
+    }),
+  );
+  if (maxUpcomingBookings !== undefined && upcomingCount >= maxUpcomingBookings) {
+    refuse('booking_limit', { count: maxUpcomingBookings });
+  }
   const friends = await seatFriends(tx, booking, guestIds);
 
   const { expiresAt } = checkout;
@@ -81,24 +98,32 @@ export function createBooking(
   });
 }
 
-export const bookingSeller: Seller = {
-  async fulfil(tx, { subjectId: id, playAt, included }, payment) {
-    await keepHeldTime(tx, id);
-    const { hasGuests, ...play } = await tx.db
+type Confirmation = Pick<Booking, 'id' | 'paymentId' | 'paidWith'> & { remindAt: Instant | null };
+
+const confirmBooking = compileQuery(
+  ({ db }: Scope, { id, ...changes }: Placeholders<Confirmation>) =>
+    db
       .updateTable('bookings')
-      .set({
-        status: 'confirmed',
-        paymentId: payment.id,
-        paidWith: payment.method,
-        remindAt: playAt && nextReminderAt(playAt, tx.now),
-      })
+      .set({ ...changes, status: 'confirmed' })
       .where('id', '=', id)
       .returning([
         'type',
         'startsAt as start',
         sql<SqlBool>`exists (select from booking_guests where booking_id = id)`.as('hasGuests'),
-      ])
-      .executeTakeFirstOrThrow();
+      ]),
+);
+
+export const bookingSeller: Seller = {
+  async fulfil(tx, { subjectId: id, playAt, included }, payment) {
+    await keepHeldTime(tx, id);
+    const { hasGuests, ...play } = getOnlyRow(
+      await confirmBooking(tx, {
+        id,
+        paymentId: payment.id,
+        paidWith: payment.method,
+        remindAt: playAt && nextReminderAt(playAt, tx.now),
+      }),
+    );
     if (included && !(await isCovered(tx, play))) refuse('not_included');
     if (hasGuests) await inviteOncePaid(tx, id);
     else tellPlayers(tx, tx.club.id, [tx.userId], 'bookings');

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { refuse } from '@splitstep/shared/api/errors';
 import type { Booking, BookingGuest } from '@splitstep/shared/api/types';
 import { activeGuests, placesLeft } from '@splitstep/shared/rules/friends';
+import type { ClubScope } from '../../database/compileQuery';
 import { isAnyOf } from '../../database/expressions';
 import type { ClubContext, Context, PlayerContext } from '../core/context';
 import type { Tx } from '../core/transaction';
@@ -12,7 +13,7 @@ import { noticeOf, sendInvites } from './notices';
 import { readBooking } from './select';
 
 /** The members who can be put on a booking. */
-export const selectInvitable = ({ db, club }: ClubContext) =>
+export const selectInvitable = ({ db, club }: ClubScope) =>
   db
     .selectFrom('clubMemberships')
     .innerJoin('users', 'users.id', 'clubMemberships.userId')

@@ -5,6 +5,7 @@ import { PAGE_SIZE } from '@splitstep/shared/api/values';
 import { placesLeft, playerCount } from '@splitstep/shared/rules/friends';
 import { changeRefusal } from '@splitstep/shared/rules/move';
 import { nextShare } from '@splitstep/shared/rules/shares';
+import { compileQuery, type PlayerScope } from '../../database/compileQuery';
 import type { MemberContext, PlayerContext } from '../core/context';
 import { transactOnce } from '../core/idempotency';
 import { transact, type Tx } from '../core/transaction';
@@ -86,12 +87,11 @@ function describeOpenGame(
   };
 }
 
-/** The soonest games that the player can join: not started, not full, and not their own. */
-export async function listOpenGames(ctx: PlayerContext): Promise<Reply<'listOpenGames'>> {
-  const { club, userId, now } = ctx;
+const queryOpenGames = compileQuery((scope: PlayerScope) => {
+  const { club, userId, now } = scope;
   const guestIds = sql`array(
     select user_id from booking_guests where booking_id = bookings.id and status <> 'declined')`;
-  const bookings = await selectBookings(ctx)
+  return selectBookings(scope)
     .where('clubId', '=', club.id)
     .where('gameLevel', 'is not', null)
     .where('startsAt', '>=', now)
@@ -101,9 +101,13 @@ export async function listOpenGames(ctx: PlayerContext): Promise<Reply<'listOpen
     .orderBy('startsAt')
     .orderBy('id')
     .limit(sql.lit(PAGE_SIZE))
-    .$narrowType<{ openGame: GameInvitation }>()
-    .execute();
-  return { items: bookings.map((booking) => describeOpenGame(booking, userId)) };
+    .$narrowType<{ openGame: GameInvitation }>();
+});
+
+/** The soonest games that the player can join: not started, not full, and not their own. */
+export async function listOpenGames(ctx: PlayerContext): Promise<Reply<'listOpenGames'>> {
+  const bookings = await queryOpenGames(ctx);
+  return { items: bookings.map((booking) => describeOpenGame(booking, ctx.userId)) };
 }
 
 /** With a share to pay, the returned checkout holds a place and paying it joins the game. */

@@ -1,8 +1,16 @@
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Booking } from '@splitstep/shared/api/types';
 import { HOLD_MINUTES } from '@splitstep/shared/api/values';
-import { addMinutes, type Instant } from '@splitstep/shared/utils/instant';
-import type { Context, PlayerContext } from '../core/context';
+import { type Instant } from '@splitstep/shared/utils/instant';
+import {
+  compileQuery,
+  type Operand,
+  type Placeholders,
+  type PlayerScope,
+  type Scope,
+} from '../../database/compileQuery';
+import { getOnlyRow } from '../../database/rows';
+import type { Context } from '../core/context';
 
 const field = <Name extends keyof Booking>(name: Name, value: RawBuilder<unknown>) =>
   value.$castTo<Booking[Name]>().as(name);
@@ -32,13 +40,13 @@ const lookedUp = [
 ];
 
 /** The clock alone completes a booking, and cancels a lapsed hold whether swept or not. */
-export const statusAt = (now: Instant) => sql<Booking['status']>`case
+export const statusAt = (now: Operand<Instant>) => sql<Booking['status']>`case
   when bookings.status = 'confirmed' and bookings.ends_at <= ${now} then 'completed'
-  when bookings.status = 'pending' and bookings.created_at <= ${addMinutes(now, -HOLD_MINUTES)}
-    then 'cancelled'
+  when bookings.status = 'pending'
+    and bookings.created_at + make_interval(mins => ${sql.lit(HOLD_MINUTES)}) <= ${now} then 'cancelled'
   else bookings.status::text end`;
 
-export const bookingFields = (now: Instant) =>
+export const bookingFields = (now: Operand<Instant>) =>
   [
     'id',
     'clubId',
@@ -60,24 +68,28 @@ export const bookingFields = (now: Instant) =>
   ] as const;
 
 /** Rows in the shape of `Booking`, for the caller to narrow and order. */
-export const selectBookings = ({ db, now }: Context) =>
+export const selectBookings = ({ db, now }: Scope) =>
   db.selectFrom('bookings').select(bookingFields(now));
 
-export const readBooking = (ctx: Context, id: string): Promise<Booking> =>
-  selectBookings(ctx).where('id', '=', id).executeTakeFirstOrThrow();
+export const queryBooking = compileQuery((scope: Scope, { id }: Placeholders<{ id: string }>) =>
+  selectBookings(scope).where('id', '=', id),
+);
+
+export const readBooking = async (ctx: Context, id: string): Promise<Booking> =>
+  getOnlyRow(await queryBooking(ctx, { id }));
 
 interface Selection {
   where: RawBuilder<unknown>;
   orderBy: RawBuilder<unknown>;
-  limit: number;
+  limit: RawBuilder<number>;
 }
 
 /**
  * Matches bookings that the player owns, and those they were invited to and have not declined:
  * the first `limit` of each, so that the cost never follows the length of their history.
  */
-export function isPlayedBy({ club, userId }: PlayerContext, { where, orderBy, limit }: Selection) {
-  const first = sql`club_id = ${club.id} and ${where} order by ${orderBy} limit ${sql.lit(limit)}`;
+export function isPlayedBy({ club, userId }: PlayerScope, { where, orderBy, limit }: Selection) {
+  const first = sql`club_id = ${club.id} and ${where} order by ${orderBy} limit ${limit}`;
   return sql<SqlBool>`bookings.id = any(array(
     (select id from bookings where owner_id = ${userId} and ${first})
     union all

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Booking, Reply } from '@splitstep/shared/api/types';
+import { compileQuery, type PlayerScope } from '../../database/compileQuery';
 import type { PlayerContext } from '../core/context';
 import type { Tx } from '../core/transaction';
 import { callOffBooking, quoteCancel } from './cancel';
@@ -15,21 +16,24 @@ export async function hasUpcomingBookings(ctx: PlayerContext): Promise<boolean> 
   const booking = await ctx.db
     .selectFrom('bookings')
     .select('id')
-    .where(isPlayedBy(ctx, { where, orderBy: sql`ends_at`, limit: 1 }))
+    .where(isPlayedBy(ctx, { where, orderBy: sql`ends_at`, limit: sql.lit(1) }))
     .executeTakeFirst();
   return booking !== undefined;
 }
 
+const queryOwnBookings = compileQuery((scope: PlayerScope) =>
+  selectBookings(scope)
+    .where('ownerId', '=', scope.userId)
+    .where('clubId', '=', scope.club.id)
+    .where('endsAt', '>', scope.now)
+    .where(statusAt(scope.now), '<>', 'cancelled')
+    .orderBy('startsAt')
+    .orderBy('id'),
+);
+
 /** The player's own confirmed bookings that have not started, and their holds, soonest first. */
 async function listCancellableBookings(ctx: PlayerContext): Promise<Booking[]> {
-  const bookings = await selectBookings(ctx)
-    .where('ownerId', '=', ctx.userId)
-    .where('clubId', '=', ctx.club.id)
-    .where('endsAt', '>', ctx.now)
-    .where(statusAt(ctx.now), '<>', 'cancelled')
-    .orderBy('startsAt')
-    .orderBy('id')
-    .execute();
+  const bookings = await queryOwnBookings(ctx);
   return bookings.filter(({ status, start }) => status === 'pending' || start >= ctx.now);
 }
 

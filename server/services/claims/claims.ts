@@ -1,12 +1,20 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { refuse } from '@splitstep/shared/api/errors';
 import type { ClaimKind } from '@splitstep/shared/api/types';
+import type { EpochRange } from '@splitstep/shared/rules/grid';
 import {
   addHours,
   addMinutes,
   type Instant,
   type TimeRange,
 } from '@splitstep/shared/utils/instant';
+import {
+  compileQuery,
+  type ClubScope,
+  type Operand,
+  type Placeholders,
+  type Scope,
+} from '../../database/compileQuery';
 import { isAnyOf } from '../../database/expressions';
 import type { ClubContext, Context } from '../core/context';
 import { tellGrids } from '../core/signals';
@@ -29,19 +37,40 @@ const KEPT_HOURS = 48;
 // Covers a slow commit and clock skew between servers.
 const EXPIRY_MARGIN_MINUTES = 1;
 
-const touching = ({ resourceIds, start, end }: ResourceTime) =>
+const overlapsTime = ({ resourceIds, start, end }: ResourceTime | Placeholders<ResourceTime>) =>
   sql<SqlBool>`resource_id = any(${resourceIds})
     and tstzrange(starts_at, ends_at) && tstzrange(${start}, ${end})`;
 
-/** The claims in force on that time. A lapsed hold is not one, swept or not. */
-export function listClaims({ db, now }: Context, time: ResourceTime) {
-  return db
+/** An expired hold is inactive, whether or not it has been deleted yet. */
+const isActive = ({ now }: Scope) => sql<SqlBool>`(expires_at is null or expires_at > ${now})`;
+
+/** The active claims on those resources and that time. */
+export const listClaims = compileQuery((scope: Scope, time: Placeholders<ResourceTime>) =>
+  scope.db
     .selectFrom('claims')
     .select(['resourceId', 'holderId', 'kind', 'startsAt as start', 'endsAt as end'])
-    .where(touching(time))
-    .where(sql<SqlBool>`(expires_at is null or expires_at > ${now})`)
-    .execute();
-}
+    .where(overlapsTime(time))
+    .where(isActive(scope)),
+);
+
+// One row for each resource and kind, with numeric times: a day has about 100 claims.
+export const listClaimedRanges = compileQuery(
+  (scope: ClubScope, { start, end }: Placeholders<TimeRange>) =>
+    scope.db
+      .selectFrom('claims')
+      .select([
+        'resourceId',
+        'kind',
+        sql<EpochRange[]>`to_json(array_agg(array[
+          (date_part('epoch', starts_at) * 1000)::bigint,
+          (date_part('epoch', ends_at) * 1000)::bigint]))`.as('ranges'),
+      ])
+      .where('clubId', '=', scope.club.id)
+      .where('endsAt', '>', start)
+      .where('startsAt', '<', end)
+      .where(isActive(scope))
+      .groupBy(['resourceId', 'kind']),
+);
 
 /** A look without a lock, before the transaction: the losers of a rush leave here. */
 export async function assertLooksFree(
@@ -53,15 +82,17 @@ export async function assertLooksFree(
   if (claims.some((claim) => claim.holderId !== holderId)) refuse('slot_taken');
 }
 
-/** Racing inserts would deadlock on the exclusion constraint, so claimants queue here. */
-export async function lockResources(tx: Tx, resourceIds: string[]): Promise<void> {
-  await tx.db
+/** Concurrent inserts would deadlock on the exclusion constraint without these row locks. */
+const selectResourcesForUpdate = ({ db }: Scope, resourceIds: Operand<string[]>) =>
+  db
     .selectFrom('resources')
     .select('id')
     .where(isAnyOf('id', resourceIds))
     .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
+    .forNoKeyUpdate();
+
+export async function lockResources(tx: Tx, resourceIds: string[]): Promise<void> {
+  await selectResourcesForUpdate(tx, resourceIds).execute();
 }
 
 async function removeClaims(tx: Tx<ClubContext>, which: Expression<SqlBool>): Promise<void> {
@@ -86,42 +117,59 @@ async function removeClaims(tx: Tx<ClubContext>, which: Expression<SqlBool>): Pr
   }
 }
 
+/** Locks the resources, then inserts a claim for each one that has no conflicting claim. */
+const insertClaims = compileQuery((scope: ClubScope, claim: Placeholders<Claim>) =>
+  scope.db
+    .insertInto('claims')
+    .columns(['clubId', 'resourceId', 'holderId', 'kind', 'startsAt', 'endsAt', 'expiresAt'])
+    .expression(
+      sql`select ${scope.club.id}, unnest(array${selectResourcesForUpdate(scope, claim.resourceIds)}),
+        ${claim.holderId}, ${claim.kind}, ${claim.start}, ${claim.end}, ${claim.expiresAt}`,
+    )
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('resourceId')
+    .returning(sql<string>`get_current_revision(claims.club_id)`.as('revision')),
+);
+
 /** Takes all of the resources for that time, or refuses with `slot_taken`. */
 export async function claimTime(tx: Tx<ClubContext>, claim: Claim): Promise<void> {
-  const { resourceIds, holderId, kind, start, end, expiresAt } = claim;
-  await lockResources(tx, resourceIds);
-  // A lapsed hold goes whole, so that a late payment cannot keep a part of it.
-  await removeClaims(
-    tx,
-    sql`expires_at <= ${tx.now} and holder_id in
-      (select holder_id from claims where expires_at <= ${tx.now} and ${touching(claim)})`,
-  );
-  const { rows } = await sql<{ revision: string }>`
-    insert into claims (club_id, resource_id, holder_id, kind, starts_at, ends_at, expires_at)
-    select ${tx.club.id}, unnest(${resourceIds}::uuid[]), ${holderId}, ${kind}, ${start}, ${end}, ${expiresAt}
-    on conflict do nothing
-    returning (select revision from clubs where id = claims.club_id)`.execute(tx.db);
-  if (rows.length < resourceIds.length) refuse('slot_taken');
+  const { resourceIds, kind, start, end } = claim;
+  const inserted = await insertClaims(tx, claim);
+  const conflictingIds = resourceIds.filter((id) => !inserted.some((row) => row.resourceId === id));
+  if (conflictingIds.length > 0) {
+    // An expired hold is deleted on all its resources, so that a late payment cannot keep a part.
+    await removeClaims(
+      tx,
+      sql`expires_at <= ${tx.now} and holder_id in
+        (select holder_id from claims where expires_at <= ${tx.now} and ${overlapsTime(claim)})`,
+    );
+    inserted.push(...(await insertClaims(tx, { ...claim, resourceIds: conflictingIds })));
+  }
+  if (inserted.length < resourceIds.length) refuse('slot_taken');
   // The caller judged hours and price by a setup that was replaced while it waited for the lock.
-  if (rows[0]?.revision !== tx.club.revision) refuse('club_changed');
+  if (inserted[0]?.revision !== tx.club.revision) refuse('club_changed');
   tellGrids(tx, tx.club.id, { resourceIds, start, end, kind });
 }
 
+const confirmClaims = compileQuery(
+  ({ db, now }: Scope, { holderId }: Placeholders<{ holderId: string }>) =>
+    db
+      .updateTable('claims')
+      .set({ expiresAt: null })
+      .where('holderId', '=', holderId)
+      .where('expiresAt', '>', now)
+      .returning(['resourceId', 'kind', 'startsAt as start', 'endsAt as end'])
+      // A subquery sees the row as it was before this update.
+      .returning(
+        sql<Instant>`(select expires_at from claims held where held.seq = claims.seq)`.as(
+          'heldUntil',
+        ),
+      ),
+);
+
 /** Turns the holder's held time into a firm claim, unless someone has taken it since it lapsed. */
 export async function keepHeldTime(tx: Tx<ClubContext>, holderId: string): Promise<void> {
-  const confirmed = await tx.db
-    .updateTable('claims')
-    .set({ expiresAt: null })
-    .where('holderId', '=', holderId)
-    .where('expiresAt', '>', tx.now)
-    .returning(['resourceId', 'kind', 'startsAt as start', 'endsAt as end'])
-    // A subquery sees the row as it was before this update.
-    .returning(
-      sql<Instant>`(select expires_at from claims held where held.seq = claims.seq)`.as(
-        'heldUntil',
-      ),
-    )
-    .execute();
+  const confirmed = await confirmClaims(tx, { holderId });
   if (confirmed.length === 0) refuse('hold_expired');
 
   // A grid that is read between the hold's expiry and this commit shows the time as free.

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { refuse } from '@splitstep/shared/api/errors';
 import type { Input, Reply } from '@splitstep/shared/api/types';
+import { compileQuery, type PlayerScope } from '../../database/compileQuery';
 import { lockUser } from '../accounts/profile';
 import type { PlayerContext, UserContext } from '../core/context';
 import { tellPlayers } from '../core/signals';
@@ -42,17 +43,20 @@ export function joinClub(
   });
 }
 
-/** Serializes a member's purchases with each other, with leaving and with a deletion request. */
-export async function lockMember(tx: Tx<PlayerContext>): Promise<void> {
-  const member = await tx.db
+const lockMemberRows = compileQuery(({ db, club, userId }: PlayerScope) =>
+  db
     .selectFrom('users')
     .innerJoin('clubMemberships', 'userId', 'users.id')
     .select(['status', 'deletionRequestedAt'])
-    .where('clubId', '=', tx.club.id)
-    .where('userId', '=', tx.userId)
+    .where('clubId', '=', club.id)
+    .where('userId', '=', userId)
     .forShare('users')
-    .forNoKeyUpdate('clubMemberships')
-    .executeTakeFirst();
+    .forNoKeyUpdate('clubMemberships'),
+);
+
+/** Serializes a member's purchases with each other, with leaving and with a deletion request. */
+export async function lockMember(tx: Tx<PlayerContext>): Promise<void> {
+  const [member] = await lockMemberRows(tx);
   if (member?.status !== 'active') refuse('not_a_member');
   if (member.deletionRequestedAt) refuse('deletion_requested');
 }

@@ -1,9 +1,15 @@
 import { refuse } from '@splitstep/shared/api/errors';
 import { addHours } from '@splitstep/shared/utils/instant';
-import type { Context, UserContext } from './context';
+import { compileQuery, type Placeholders, type UserScope } from '../../database/compileQuery';
+import type { Context, RetryKey, UserContext } from './context';
 import { transact, type Tx } from './transaction';
 
 const KEPT_HOURS = 24;
+
+const insertReply = compileQuery(
+  ({ db, userId, now }: UserScope, row: Placeholders<RetryKey & { reply: string }>) =>
+    db.insertInto('storedReplies').values({ ...row, userId, createdAt: now }),
+);
 
 /**
  * The transaction of a keyed endpoint, whose result is the reply. The reply is stored with the
@@ -15,12 +21,7 @@ export function transactOnce<C extends UserContext, Reply>(
 ): Promise<Reply> {
   return transact(ctx, async (tx) => {
     const reply = await work(tx);
-    if (tx.retry) {
-      await tx.db
-        .insertInto('storedReplies')
-        .values({ ...tx.retry, userId: tx.userId, reply: JSON.stringify(reply), createdAt: tx.now })
-        .execute();
-    }
+    if (tx.retry) await insertReply(tx, { ...tx.retry, reply: JSON.stringify(reply) });
     return reply;
   });
 }

@@ -1,15 +1,20 @@
-import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { sql, type SqlBool } from 'kysely';
 import { PAGE_SIZE } from '@splitstep/shared/api/values';
+import type { Operand } from '../../database/compileQuery';
 import type { DB } from '../../database/schema';
 
-/** One more than a page, to learn whether another follows. */
-export const PAGE_FETCH = PAGE_SIZE + 1;
+/** One row more than a page, which shows whether another page follows. */
+export const PAGE_LIMIT = sql.lit(PAGE_SIZE + 1);
 
-/** For a table read newest first, by `seq`: the rows after the cursor's. */
-export const afterCursor = (table: keyof DB, cursor: string | undefined): RawBuilder<SqlBool> =>
-  cursor === undefined
-    ? sql`true`
-    : sql`${sql.table(table)}.seq < (select seq from ${sql.table(table)} where id = ${cursor})`;
+export interface PageQuery {
+  cursor: string | undefined;
+}
+
+/** For a table read newest first, by `seq`: the rows after the cursor's, or all without one. */
+export const isAfterCursor = (table: keyof DB, cursor: Operand<string | undefined>) =>
+  sql<SqlBool>`${sql.table(table)}.seq < case
+    when ${cursor}::uuid is null then ${sql.lit(Number.MAX_SAFE_INTEGER)}
+    else (select seq from ${sql.table(table)} where id = ${cursor}) end`;
 
 export function toPage<Item extends { id: string }>(
   rows: Item[],

@@ -3,15 +3,21 @@ import { jsonBuildObject } from 'kysely/helpers/postgres';
 import { refuse } from '@splitstep/shared/api/errors';
 import type { Input, Reply } from '@splitstep/shared/api/types';
 import { addHours } from '@splitstep/shared/utils/instant';
+import {
+  compileQuery,
+  type Placeholders,
+  type Scope,
+  type UserScope,
+} from '../../database/compileQuery';
 import type { Context, UserContext } from '../core/context';
-import { afterCursor, PAGE_FETCH, toPage } from '../core/paging';
+import { isAfterCursor, PAGE_LIMIT, toPage, type PageQuery } from '../core/paging';
 import { tellPlayers } from '../core/signals';
 import { transact } from '../core/transaction';
 
 const KEPT_DAYS = 90;
 
 /** Rows in the shape of `Notification`, for the caller to narrow and order. */
-export const selectNotifications = ({ db }: Context) =>
+export const selectNotifications = ({ db }: Scope) =>
   db
     .selectFrom('notifications')
     .innerJoin('clubs', 'clubs.id', 'notifications.clubId')
@@ -32,21 +38,24 @@ export const selectNotifications = ({ db }: Context) =>
       }).as('club'),
     );
 
+const queryNotifications = compileQuery((scope: UserScope, { cursor }: Placeholders<PageQuery>) =>
+  selectNotifications(scope)
+    .select(
+      sql<number>`(select count(*) from notifications where user_id = ${scope.userId} and not read)`.as(
+        'unread',
+      ),
+    )
+    .where('userId', '=', scope.userId)
+    .where(isAfterCursor('notifications', cursor))
+    .orderBy('seq', 'desc')
+    .limit(PAGE_LIMIT),
+);
+
 export async function listNotifications(
   ctx: UserContext,
   { cursor }: Input<'listNotifications'>,
 ): Promise<Reply<'listNotifications'>> {
-  const rows = await selectNotifications(ctx)
-    .select(
-      sql<number>`(select count(*) from notifications where user_id = ${ctx.userId} and not read)`.as(
-        'unread',
-      ),
-    )
-    .where('userId', '=', ctx.userId)
-    .where(afterCursor('notifications', cursor))
-    .orderBy('seq', 'desc')
-    .limit(PAGE_FETCH)
-    .execute();
+  const rows = await queryNotifications(ctx, { cursor });
   return { ...toPage(rows.map(({ unread, ...row }) => row)), unread: rows[0]?.unread ?? 0 };
 }
 

@@ -3,6 +3,13 @@ import { refuse } from '@splitstep/shared/api/errors';
 import type { Checkout, CheckoutKind } from '@splitstep/shared/api/types';
 import { HOLD_MINUTES, MAX_AMOUNT } from '@splitstep/shared/api/values';
 import { addMinutes } from '@splitstep/shared/utils/instant';
+import {
+  compileQuery,
+  type Placeholders,
+  type PlayerScope,
+  type Scope,
+} from '../../database/compileQuery';
+import { getOnlyRow } from '../../database/rows';
 import { lockMember } from '../clubs/membership';
 import type { Context, PlayerContext } from '../core/context';
 import type { Tx } from '../core/transaction';
@@ -40,39 +47,46 @@ interface Sale
   details?: object;
 }
 
+type NewCheckout = Omit<Checkout, 'id' | 'clubId' | 'status'> & { details: string };
+
+const insertCheckout = compileQuery(
+  ({ db, club, userId, now }: PlayerScope, checkout: Placeholders<NewCheckout>) =>
+    db
+      .insertInto('checkouts')
+      .values({ ...checkout, clubId: club.id, userId, createdAt: now })
+      .returning(columns)
+      .returning(
+        sql<number>`(select count(*) from checkouts
+          where user_id = ${userId} and club_id = ${club.id} and status = 'open'
+            and expires_at > ${now} and kind = any(${HOLDING_KINDS}))`.as('earlierHolds'),
+      ),
+);
+
 /** Locks the member. The caller then reserves what it sells until the checkout's `expiresAt`. */
-export async function openCheckout(
-  tx: Tx<PlayerContext>,
-  { details, ...sale }: Sale,
-): Promise<Checkout> {
+export async function openCheckout(tx: Tx<PlayerContext>, sale: Sale): Promise<Checkout> {
   if (sale.amount > MAX_AMOUNT) refuse('too_large');
   await lockMember(tx);
-  const { earlierHolds, ...checkout } = await tx.db
-    .insertInto('checkouts')
-    .values({
-      ...sale,
-      clubId: tx.club.id,
-      userId: tx.userId,
+  const { earlierHolds, ...checkout } = getOnlyRow(
+    await insertCheckout(tx, {
+      kind: sale.kind,
+      subjectId: sale.subjectId,
+      label: sale.label,
+      amount: sale.amount,
       currency: tx.club.policy.currency,
+      playAt: sale.playAt ?? null,
+      packType: sale.packType ?? null,
       included: sale.included ?? false,
-      details: JSON.stringify(details),
-      createdAt: tx.now,
+      details: JSON.stringify(sale.details),
       expiresAt: sale.expiresAt ?? addMinutes(tx.now, HOLD_MINUTES),
-    })
-    .returning(columns)
-    .returning(
-      sql<number>`(select count(*) from checkouts
-        where user_id = ${tx.userId} and club_id = ${tx.club.id} and status = 'open'
-          and expires_at > ${tx.now} and kind = any(${HOLDING_KINDS}))`.as('earlierHolds'),
-    )
-    .executeTakeFirstOrThrow();
+    }),
+  );
   if (HOLDING_KINDS.includes(sale.kind) && earlierHolds >= MAX_HOLDS) {
     refuse('too_many_holds', { limit: MAX_HOLDS });
   }
   return checkout;
 }
 
-export const selectCheckouts = ({ db }: Context) =>
+export const selectCheckouts = ({ db }: Scope) =>
   db.selectFrom('checkouts').select(columns).select(['userId', 'details']);
 
 export const describeCheckout = ({ userId, details, ...checkout }: StoredCheckout): Checkout =>

@@ -1,6 +1,13 @@
 import { sql } from 'kysely';
 import { jsonArrayFrom, jsonBuildObject } from 'kysely/helpers/postgres';
 import type { Payment, Purchase } from '@splitstep/shared/api/types';
+import {
+  compileQuery,
+  type Placeholders,
+  type Scope,
+  type UserScope,
+} from '../../database/compileQuery';
+import { getOnlyRow } from '../../database/rows';
 import { asInstant } from '../../database/expressions';
 import type { Context, PlayerContext } from '../core/context';
 
@@ -13,7 +20,7 @@ export const purchaseOfCheckout = jsonBuildObject({
 }).$castTo<Purchase>();
 
 /** Rows in the shape of `Payment`, for the caller to narrow and order. */
-export const selectPayments = ({ db }: Context) =>
+export const selectPayments = ({ db }: Scope) =>
   db
     .selectFrom('payments')
     .innerJoin('checkouts', 'checkouts.id', 'checkoutId')
@@ -39,13 +46,21 @@ export const selectPayments = ({ db }: Context) =>
       ).as('refunds'),
     ]);
 
+const queryOwnPayments = compileQuery(
+  (scope: UserScope, { subjectId }: Placeholders<{ subjectId: string }>) =>
+    selectPayments(scope)
+      .where('subjectId', '=', subjectId)
+      .where('checkouts.userId', '=', scope.userId)
+      .orderBy('payments.seq'),
+);
+
 /** What the player has paid for one booking, program or order, oldest first. */
 export const listPaymentsFor = (ctx: PlayerContext, subjectId: string): Promise<Payment[]> =>
-  selectPayments(ctx)
-    .where('subjectId', '=', subjectId)
-    .where('checkouts.userId', '=', ctx.userId)
-    .orderBy('payments.seq')
-    .execute();
+  queryOwnPayments(ctx, { subjectId });
 
-export const readPayment = (ctx: Context, paymentId: string): Promise<Payment> =>
-  selectPayments(ctx).where('payments.id', '=', paymentId).executeTakeFirstOrThrow();
+const queryPayment = compileQuery((scope: Scope, { id }: Placeholders<{ id: string }>) =>
+  selectPayments(scope).where('payments.id', '=', id),
+);
+
+export const readPayment = async (ctx: Context, id: string): Promise<Payment> =>
+  getOnlyRow(await queryPayment(ctx, { id }));

@@ -1,6 +1,8 @@
 import { refuse } from '@splitstep/shared/api/errors';
 import type { Checkout, Payment, PaymentChoice } from '@splitstep/shared/api/types';
 import { freeMethod, methodRefusal, sessionValue } from '@splitstep/shared/rules/paymentMethods';
+import { compileQuery, type Placeholders, type PlayerScope } from '../../database/compileQuery';
+import { getOnlyRow } from '../../database/rows';
 import type { Charge } from '../../ports/paymentGateway';
 import { describeClub } from '../clubs/setup';
 import type { PlayerContext } from '../core/context';
@@ -9,16 +11,22 @@ import type { Tx } from '../core/transaction';
 import { changeCredit } from './credit';
 import { lockPackFor, recordPackUse } from './packUses';
 
+type NewPayment = Pick<Payment, 'method' | 'amount' | 'providerRef'> & { checkoutId: string };
+
+const insertPaymentRow = compileQuery(
+  ({ db, club, userId, now }: PlayerScope, payment: Placeholders<NewPayment>) =>
+    db
+      .insertInto('payments')
+      .values({ ...payment, clubId: club.id, userId, createdAt: now })
+      .returning(['id', 'method', 'amount', 'providerRef', 'createdAt']),
+);
+
 async function insertPayment(
   tx: Tx<PlayerContext>,
   { id: checkoutId, clubId, currency, kind, subjectId, label, playAt }: Checkout,
   paid: Pick<Payment, 'method' | 'amount'> & { providerRef?: string },
 ): Promise<Payment> {
-  const row = await tx.db
-    .insertInto('payments')
-    .values({ ...paid, clubId, checkoutId, userId: tx.userId, createdAt: tx.now })
-    .returning(['id', 'method', 'amount', 'providerRef', 'createdAt'])
-    .executeTakeFirstOrThrow();
+  const row = getOnlyRow(await insertPaymentRow(tx, { providerRef: null, ...paid, checkoutId }));
   tellPlayers(tx, clubId, [tx.userId], 'wallet');
   return {
     ...row,

@@ -1,6 +1,7 @@
 import { refuse } from '@splitstep/shared/api/errors';
 import type { Booking, Input, MembershipSubscription, Reply } from '@splitstep/shared/api/types';
 import { isIncluded } from '@splitstep/shared/rules/inclusion';
+import { compileQuery, type PlayerScope } from '../../database/compileQuery';
 import { lockBooking } from '../bookings/access';
 import { callOffBooking } from '../bookings/cancel';
 import { selectBookings } from '../bookings/select';
@@ -15,20 +16,26 @@ import {
   type Subscription,
 } from './subscriptions';
 
+const querySubscriptions = compileQuery(selectOwnSubscriptions);
+
+const queryFreeBookings = compileQuery((scope: PlayerScope) =>
+  selectBookings(scope)
+    .where('ownerId', '=', scope.userId)
+    .where('clubId', '=', scope.club.id)
+    .where('status', '=', 'confirmed')
+    .where('paidWith', '=', 'membership')
+    .where('endsAt', '>', scope.now)
+    .where('startsAt', '>=', scope.now)
+    .orderBy('startsAt'),
+);
+
 /** The player's future free bookings of the types in `ending` that `remaining` does not cover. */
 async function listUncoveredBookings(
   ctx: PlayerContext,
   ending: MembershipSubscription,
   remaining: MembershipSubscription[],
 ): Promise<Booking[]> {
-  const freeBookings = await selectBookings(ctx)
-    .where('ownerId', '=', ctx.userId)
-    .where('clubId', '=', ctx.club.id)
-    .where('status', '=', 'confirmed')
-    .where('paidWith', '=', 'membership')
-    .where('startsAt', '>=', ctx.now)
-    .orderBy('startsAt')
-    .execute();
+  const freeBookings = await queryFreeBookings(ctx);
   return freeBookings.filter(
     (booking) =>
       ending.includes.includes(booking.type) && !isIncluded(remaining, booking, ctx.club.timezone),
@@ -39,7 +46,7 @@ export async function previewPlanEnd(
   ctx: PlayerContext,
   { id }: Input<'previewPlanEnd'>,
 ): Promise<Reply<'previewPlanEnd'>> {
-  const subscriptions = await selectOwnSubscriptions(ctx).execute();
+  const subscriptions = await querySubscriptions(ctx);
   const ending = subscriptions.find((subscription) => subscription.id === id);
   if (!ending) refuse('not_found');
   const remaining = subscriptions.filter((subscription) => subscription !== ending);
@@ -58,7 +65,7 @@ export async function endSubscription(
   await changeSubscription(tx, id, { ...NOT_CHARGING, status: 'cancelled', autoRenew: false });
   await notify(tx, [tx.userId], { kind: 'planEnded', subjectId: id, title: name });
 
-  const remaining = await selectOwnSubscriptions(tx).execute();
+  const remaining = await querySubscriptions(tx);
   for (const booking of await listUncoveredBookings(tx, subscription, remaining)) {
     // A concurrent move may have been paid for since the query.
     const { paidWith } = await lockBooking(tx, booking.id);

@@ -1,12 +1,13 @@
 import { sql, type Updateable } from 'kysely';
 import { refuse } from '@splitstep/shared/api/errors';
 import { instantAt, type LocalDate } from '@splitstep/shared/utils/clubTime';
+import type { PlayerScope } from '../../database/compileQuery';
 import type { DB } from '../../database/schema';
 import type { ClubContext, PlayerContext } from '../core/context';
 import { tellPlayers } from '../core/signals';
 import { lockSubject, type Tx } from '../core/transaction';
 
-const selectSubscriptions = ({ db, club, userId }: PlayerContext) =>
+const selectSubscriptions = ({ db, club, userId }: PlayerScope) =>
   db
     .selectFrom('subscriptions')
     .innerJoin('plans', 'plans.id', 'planId')
@@ -17,8 +18,8 @@ const selectSubscriptions = ({ db, club, userId }: PlayerContext) =>
     .where('subscriptions.userId', '=', userId);
 
 /** Rows in the shape of `MembershipSubscription`: the player's that have not ended. */
-export const selectOwnSubscriptions = (ctx: PlayerContext) =>
-  selectSubscriptions(ctx)
+export const selectOwnSubscriptions = (scope: PlayerScope) =>
+  selectSubscriptions(scope)
     .where('subscriptions.status', '<>', sql.lit('cancelled'))
     .orderBy('startedOn')
     .orderBy('position');

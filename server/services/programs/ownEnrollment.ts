@@ -1,21 +1,27 @@
 import { refuse } from '@splitstep/shared/api/errors';
+import { compileQuery, type Placeholders, type PlayerScope } from '../../database/compileQuery';
 import type { PlayerContext } from '../core/context';
 import type { Tx } from '../core/transaction';
 import { listPaymentsFor } from '../payments/history';
 import { advanceQueue, lockProgram } from './queue';
 import { selectEnrollments } from './reads';
 
-export const selectOwnEnrollments = (ctx: PlayerContext) =>
-  selectEnrollments(ctx)
+export const selectOwnEnrollments = (scope: PlayerScope) =>
+  selectEnrollments(scope)
     .select(['reservedUntil', 'paymentId', 'terms', 'title', 'startsAt', 'endsAt'])
-    .where('userId', '=', ctx.userId)
-    .where('enrollments.clubId', '=', ctx.club.id);
+    .where('userId', '=', scope.userId)
+    .where('enrollments.clubId', '=', scope.club.id);
 
 export type OwnEnrollment = Awaited<ReturnType<typeof findOwnEnrollment>>;
 
+const queryOwnEnrollment = compileQuery(
+  (scope: PlayerScope, { id }: Placeholders<{ id: string }>) =>
+    selectOwnEnrollments(scope).where('enrollments.id', '=', id),
+);
+
 export async function findOwnEnrollment(ctx: PlayerContext, id: string) {
-  const own = await selectOwnEnrollments(ctx).where('enrollments.id', '=', id).executeTakeFirst();
-  return own ?? refuse('not_found');
+  const [enrollment] = await queryOwnEnrollment(ctx, { id });
+  return enrollment ?? refuse('not_found');
 }
 
 /** The enrollment as it stands once its program is locked and the queue is up to date. */

@@ -4,11 +4,18 @@ import { refuse } from '@splitstep/shared/api/errors';
 import type { Enrollment, Input, Program, Reply } from '@splitstep/shared/api/types';
 import { isActive } from '@splitstep/shared/rules/enrollment';
 import type { Instant } from '@splitstep/shared/utils/instant';
+import {
+  compileQuery,
+  type Operand,
+  type Placeholders,
+  type PlayerScope,
+  type Scope,
+} from '../../database/compileQuery';
 import { asInstant } from '../../database/expressions';
 import type { ClubContext, Context, PlayerContext } from '../core/context';
 
 /** Places that are paid for or reserved. A lapsed hold or offer is neither, swept or not. */
-export const placesTaken = (programId: string | Expression<string>, now: Instant) =>
+export const placesTaken = (programId: string | Expression<string>, now: Operand<Instant>) =>
   sql<number>`(select count(*) from enrollments
     where program_id = ${programId} and (status = 'enrolled' or reserved_until > ${now}))`;
 
@@ -21,7 +28,7 @@ export function programStatus(
 }
 
 /** Rows in the shape of `Enrollment`, joined to their `program`, as they stand swept or not. */
-export const selectEnrollments = ({ db, now }: Context) =>
+export const selectEnrollments = ({ db, now }: Scope) =>
   db
     .selectFrom('enrollments')
     .innerJoin('programs as program', 'program.id', 'programId')
@@ -43,32 +50,32 @@ export const selectEnrollments = ({ db, now }: Context) =>
 export const readEnrollment = (ctx: Context, id: string): Promise<Enrollment> =>
   selectEnrollments(ctx).where('enrollments.id', '=', id).executeTakeFirstOrThrow();
 
-const selectPrograms = (ctx: PlayerContext) =>
-  ctx.db
+const selectPrograms = (scope: PlayerScope) =>
+  scope.db
     .selectFrom('programs')
     .select(['id', 'clubId', 'kind', 'title', 'sport', 'description', 'capacity', 'price'])
     .select(['startsOn as start', 'endsOn as end', 'weekly', 'startsAt', 'endsAt'])
     .select(['closesAt', 'cancelled', 'retired'])
     .select((eb) => {
       const sessions = sql`program_sessions where program_id = programs.id`;
-      const ahead = sql`${sessions} and starts_at > ${ctx.now}`;
+      const ahead = sql`${sessions} and starts_at > ${scope.now}`;
       return [
-        placesTaken(eb.ref('programs.id'), ctx.now).as('taken'),
+        placesTaken(eb.ref('programs.id'), scope.now).as('taken'),
         sql<number>`(select count(*) from enrollments where program_id = programs.id
-          and status = 'waitlisted' and closes_at > ${ctx.now})`.as('waiting'),
+          and status = 'waitlisted' and closes_at > ${scope.now})`.as('waiting'),
         sql<number>`(select count(*) from ${sessions})`.as('sessionCount'),
         sql<number>`(select count(*) from ${ahead})`.as('sessionsLeft'),
         sql<Instant | null>`(select min(starts_at) from ${ahead})`.as('nextSessionAt'),
         jsonObjectFrom(
-          selectEnrollments(ctx)
+          selectEnrollments(scope)
             .where('programId', '=', eb.ref('programs.id'))
-            .where('userId', '=', ctx.userId)
+            .where('userId', '=', scope.userId)
             .orderBy('seq', 'desc')
             .limit(sql.lit(1)),
         ).as('enrollment'),
       ];
     })
-    .where('clubId', '=', ctx.club.id);
+    .where('clubId', '=', scope.club.id);
 
 type ProgramRow = InferResult<ReturnType<typeof selectPrograms>>[number];
 
@@ -82,22 +89,22 @@ function describeProgram(ctx: ClubContext, row: ProgramRow): Program {
   };
 }
 
-/** At a club that has switched programs off, only those that the player is in. */
-export async function listPrograms(ctx: PlayerContext): Promise<Reply<'listPrograms'>> {
-  const rows = await selectPrograms(ctx)
+const queryPrograms = compileQuery((scope: PlayerScope) =>
+  selectPrograms(scope)
     .where(sql<boolean>`not retired and not cancelled`)
     .orderBy('startsAt')
-    .orderBy('key')
-    .execute();
+    .orderBy('key'),
+);
+
+/** At a club that has switched programs off, only those that the player is in. */
+export async function listPrograms(ctx: PlayerContext): Promise<Reply<'listPrograms'>> {
+  const rows = await queryPrograms(ctx);
   const shown = rows.filter((row) => ctx.club.features.programs || isActive(row.enrollment));
   return { items: shown.map((row) => describeProgram(ctx, row)) };
 }
 
-export async function getProgram(
-  ctx: PlayerContext,
-  { id }: Input<'getProgram'>,
-): Promise<Reply<'getProgram'>> {
-  const found = await selectPrograms(ctx)
+const queryProgram = compileQuery((scope: PlayerScope, { id }: Placeholders<{ id: string }>) =>
+  selectPrograms(scope)
     .select((eb) =>
       jsonArrayFrom(
         eb
@@ -109,9 +116,15 @@ export async function getProgram(
           .orderBy('seq'),
       ).as('sessions'),
     )
-    .where('id', '=', id)
-    .executeTakeFirst();
-  const { sessions, ...row } = found ?? refuse('not_found');
+    .where('id', '=', id),
+);
+
+export async function getProgram(
+  ctx: PlayerContext,
+  { id }: Input<'getProgram'>,
+): Promise<Reply<'getProgram'>> {
+  const [program] = await queryProgram(ctx, { id });
+  const { sessions, ...row } = program ?? refuse('not_found');
   const { courts, coaches } = ctx.club;
   return {
     ...describeProgram(ctx, row),

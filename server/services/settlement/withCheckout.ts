@@ -1,10 +1,15 @@
+import { refuse } from '@splitstep/shared/api/errors';
+import { compileQuery, type Placeholders, type Scope } from '../../database/compileQuery';
 import type { ClubContext, PlayerContext } from '../core/context';
 import { lockSubject, transact, type Tx } from '../core/transaction';
-import { refuse } from '@splitstep/shared/api/errors';
 import { selectCheckouts, type StoredCheckout } from '../payments/checkouts';
 
+const queryCheckout = compileQuery((scope: Scope, { id }: Placeholders<{ id: string }>) =>
+  selectCheckouts(scope).where('id', '=', id),
+);
+
 export async function findOwnCheckout(ctx: PlayerContext, id: string): Promise<StoredCheckout> {
-  const checkout = await selectCheckouts(ctx).where('id', '=', id).executeTakeFirst();
+  const [checkout] = await queryCheckout(ctx, { id });
   const isOwn = checkout?.userId === ctx.userId && checkout.clubId === ctx.club.id;
   return isOwn ? checkout : refuse('not_found');
 }

@@ -1,11 +1,11 @@
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Reply } from '@splitstep/shared/api/types';
+import { compileQuery, type ClubScope } from '../../database/compileQuery';
 import type { ClubContext } from '../core/context';
 import { freeStock } from './stock';
 
-export async function listProducts({ db, club, now }: ClubContext): Promise<Reply<'listProducts'>> {
-  if (!club.features.shop) return { items: [] };
-  const items = await db
+const queryProducts = compileQuery(({ db, club, now }: ClubScope) =>
+  db
     .selectFrom('products')
     .select(['id', 'clubId', 'name', 'category', 'price', 'imageUrl'])
     .select((eb) =>
@@ -20,7 +20,11 @@ export async function listProducts({ db, club, now }: ClubContext): Promise<Repl
     )
     .where('clubId', '=', club.id)
     .where('retired', '=', false)
-    .orderBy('position')
-    .execute();
+    .orderBy('position'),
+);
+
+export async function listProducts(ctx: ClubContext): Promise<Reply<'listProducts'>> {
+  if (!ctx.club.features.shop) return { items: [] };
+  const items = await queryProducts(ctx);
   return { items };
 }

@@ -2,13 +2,14 @@ import { sql } from 'kysely';
 import { refuse } from '@splitstep/shared/api/errors';
 import type { CartLine, Order } from '@splitstep/shared/api/types';
 import type { Instant } from '@splitstep/shared/utils/instant';
+import type { Operand } from '../../database/compileQuery';
 import { isAnyOf } from '../../database/expressions';
 import type { ClubContext } from '../core/context';
 import { tellClub } from '../core/signals';
 import type { Tx } from '../core/transaction';
 
 /** For a query on `variants`. A lapsed hold keeps nothing, swept or not. */
-export const freeStock = (now: Instant) =>
+export const freeStock = (now: Operand<Instant>) =>
   sql<number>`greatest(0, variants.stock - (
     select coalesce(sum(qty), 0) from stock_holds
     where club_id = variants.club_id and sku = variants.sku and expires_at > ${now}))`;

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { refuse } from '@splitstep/shared/api/errors';
 import type { Input, Reply, Standing } from '@splitstep/shared/api/types';
+import { compileQuery, type ClubScope, type Placeholders } from '../../database/compileQuery';
 import type { ClubContext } from '../core/context';
 import { tellClub } from '../core/signals';
 import { transact } from '../core/transaction';
@@ -9,27 +10,31 @@ import { lockProgram } from '../programs/queue';
 import { findProgramId } from '../programs/reads';
 import { readStandingsFile } from './standingsFile';
 
+const queryStandings = compileQuery(
+  ({ db, club }: ClubScope, { id }: Placeholders<{ id: string }>) =>
+    db
+      .selectFrom('programs')
+      .select((eb) =>
+        jsonArrayFrom(
+          eb
+            .selectFrom('standings')
+            .select(sql<number>`rank() over (order by points desc, won desc)`.as('rank'))
+            .select(['participantName', 'played', 'won', 'lost', 'points'])
+            .whereRef('programId', '=', 'programs.id')
+            .orderBy('rank')
+            .orderBy('position'),
+        ).as('items'),
+      )
+      .where('id', '=', id)
+      .where('clubId', '=', club.id),
+);
+
 /** By points, then wins. Rows equal in both share a rank. */
 export async function listStandings(
-  { db, club }: ClubContext,
+  ctx: ClubContext,
   { id }: Pick<Input<'listStandings'>, 'id'>,
 ): Promise<Reply<'listStandings'>> {
-  const table = await db
-    .selectFrom('programs')
-    .select((eb) =>
-      jsonArrayFrom(
-        eb
-          .selectFrom('standings')
-          .select(sql<number>`rank() over (order by points desc, won desc)`.as('rank'))
-          .select(['participantName', 'played', 'won', 'lost', 'points'])
-          .whereRef('programId', '=', 'programs.id')
-          .orderBy('rank')
-          .orderBy('position'),
-      ).as('items'),
-    )
-    .where('id', '=', id)
-    .where('clubId', '=', club.id)
-    .executeTakeFirst();
+  const [table] = await queryStandings(ctx, { id });
   return table ?? refuse('not_found');
 }
 

@@ -4,8 +4,8 @@ import { scheduleArbitrary } from '../../../test/support/scheduleArbitrary';
 import { BOOKING_TYPES, DURATIONS } from '../../api/values';
 import { instantAt } from '../../utils/clubTime';
 import { addMinutes, overlaps } from '../../utils/instant';
-import { emptyGrid, withClaims } from '../availability';
-import { dayStarts, offersAt } from '../grid';
+import { emptyGrid } from '../availability';
+import { applySlotChanges, dayStarts, offersAt } from '../grid';
 import { bookingWindow } from '../slots';
 
 /** The half hours from `date` through the next day, computed with `Intl` and not with luxon. */
@@ -91,7 +91,8 @@ test('the grid offers the same slots and prices as an independent reference mode
       const halfHours = listReferenceHalfHours(schedule.day);
       const dayHalfHours = halfHours.filter(({ localDate }) => localDate === date);
       const coachId = type === 'lesson' ? 'coach' : undefined;
-      const grid = withClaims(emptyGrid(state.club, { date, type, coachId }), state.claims);
+      const changes = state.claims.map((claim) => ({ ...claim, resourceIds: [claim.resourceId] }));
+      const grid = applySlotChanges(emptyGrid(state.club, { date, type, coachId }), changes);
 
       for (const court of state.club.courts) {
         const courtId = court.id;

@@ -4,8 +4,9 @@ import { addMinutes } from '@splitstep/shared/utils/instant';
 import { backendForFile } from '../../../../test/support/backendForFile';
 import { outcomes } from '../../../../test/support/client';
 import { createClub } from '../../../../test/support/club';
+import { waitForBlockedQueries } from '../../../../test/support/locks';
 import { transact } from '../../core/transaction';
-import { claimTime, keepHeldTime, listClaims, releaseTime } from '../claims';
+import { claimTime, keepHeldTime, listClaims, lockResources, releaseTime } from '../claims';
 
 const backend = await backendForFile();
 
@@ -114,6 +115,24 @@ test('a claim judged by an outdated club setup is refused', async () => {
   await expect(transact(outdated, (tx) => claimTime(tx, anHour(club)))).rejects.toThrow(
     'club_changed',
   );
+});
+
+test('a claim is refused if the club setup changes while it waits for the lock', async () => {
+  const club = await createClub(backend);
+  let pendingOutcomes;
+
+  await transact(club.context(), async (tx) => {
+    await lockResources(tx, [club.courtId('padel-1')]);
+    pendingOutcomes = outcomes([take(club, anHour(club))]);
+    await waitForBlockedQueries(backend);
+    await tx.db
+      .updateTable('clubs')
+      .set({ revision: randomUUID() })
+      .where('id', '=', club.id)
+      .execute();
+  });
+
+  expect(await pendingOutcomes).toEqual(['club_changed']);
 });
 
 test("the database refuses a claim on another club's court", async () => {
