@@ -38,6 +38,17 @@ describe('a sign-in code', () => {
     expect(stored).toEqual([{ codeHash: expect.not.stringContaining(code) }]);
   });
 
+  test('gets the same replies whether or not the account exists', async () => {
+    const registeredEmail = newAddress();
+    await verify(registeredEmail, await requestCode(registeredEmail));
+    const getReplies = async (email) => ({
+      request: await call(backend.url, 'requestCode', { email }),
+      wrongCode: await verify(email, 'wrong').catch(({ status, message }) => ({ status, message })),
+    });
+
+    expect(await getReplies(registeredEmail)).toEqual(await getReplies(newAddress()));
+  });
+
   test('lasts 10 minutes', async () => {
     const [early, late] = [newAddress(), newAddress()];
     const codes = [await requestCode(early), await requestCode(late)];

@@ -3,6 +3,8 @@ import { backendForFile } from '../../../../test/support/backendForFile';
 import { outcomes } from '../../../../test/support/client';
 import { createClub } from '../../../../test/support/club';
 import { auditBooks } from '../../audit/audit';
+import { closeCourts } from '../../closures/close';
+import { barMember } from '../../departures/leaving';
 
 const backend = await backendForFile();
 
@@ -267,6 +269,30 @@ describe('cancelling a split booking', () => {
     ]);
     expect(preview.amount).toBe(10_01);
     expect(await listNotices(guests[0], 'bookingCancelled')).toMatchObject([{ amount: 5_00 }]);
+  });
+
+  test('by a late closure refunds each payer in full', async () => {
+    const { club, owner, guests, payShare } = await createSplitBooking({ method: 'credit' });
+    await payShare(guests[0], 'credit');
+    backend.clock.set(club.at('2027-03-03 08:00'));
+
+    await closeCourts(club.context(), {
+      courtIds: [club.courtId('padel-1')],
+      start: club.at('2027-03-03 10:00'),
+      end: club.at('2027-03-03 11:00'),
+    });
+
+    expect([await owner.credit(), await guests[0].credit()]).toEqual([100_00, 100_00]);
+  });
+
+  test('by barring the owner late refunds the guest in full', async () => {
+    const { club, owner, guests, payShare } = await createSplitBooking();
+    await payShare(guests[0], 'credit');
+    backend.clock.set(club.at('2027-03-03 08:00'));
+
+    await barMember({ ...club.context(), userId: owner.id });
+
+    expect(await guests[0].credit()).toBe(100_00);
   });
 
   test('refunds a guest who paid and declined', async () => {
