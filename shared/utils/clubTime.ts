@@ -1,5 +1,5 @@
 import { DateTime } from 'luxon';
-import { toInstant, type Instant } from './instant';
+import { toInstant, type Instant, type TimeRange } from './instant';
 
 /** A calendar day, `YYYY-MM-DD`. */
 export type LocalDate = string;
@@ -30,3 +30,9 @@ export function instantAt(date: LocalDate, minute: number, zone: string): Instan
     .getPossibleOffsets();
   return toInstant(Math.min(...readings.map((reading) => reading.toMillis())));
 }
+
+/** From the start of `date` in `zone` to the start of the next day. */
+export const getDayRange = (date: LocalDate, zone: string): TimeRange => ({
+  start: instantAt(date, 0, zone),
+  end: instantAt(date, MINUTES_PER_DAY, zone),
+});

@@ -1,5 +1,5 @@
 import type { Command } from 'commander';
-import { instantAt, MINUTES_PER_DAY, type LocalDate } from '@splitstep/shared/utils/clubTime';
+import { getDayRange, type LocalDate } from '@splitstep/shared/utils/clubTime';
 import { overlaps } from '@splitstep/shared/utils/instant';
 import { listDayBookings } from '../../services/bookings/desk';
 import { listClosures } from '../../services/closures/closures';
@@ -24,8 +24,7 @@ function formatOrderTable(ctx: ClubContext, orders: Orders): string[] {
 }
 
 async function listClosuresOn(ctx: ClubContext, date: LocalDate) {
-  const start = instantAt(date, 0, ctx.club.timezone);
-  const end = instantAt(date, MINUTES_PER_DAY, ctx.club.timezone);
+  const { start, end } = getDayRange(date, ctx.club.timezone);
   return (await listClosures(ctx)).filter((closure) => overlaps(closure, { start, end }));
 }
 

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { instantAt, MINUTES_PER_DAY, type LocalDate } from '@splitstep/shared/utils/clubTime';
+import { getDayRange, type LocalDate } from '@splitstep/shared/utils/clubTime';
 import type { Instant } from '@splitstep/shared/utils/instant';
 import type { ClubContext } from '../core/context';
 
@@ -24,8 +24,8 @@ export async function listLedgerEntries(
   { db, club }: ClubContext,
   { from, to }: { from?: LocalDate; to?: LocalDate },
 ): Promise<LedgerEntry[]> {
-  const start = from ? instantAt(from, 0, club.timezone) : '-infinity';
-  const end = to ? instantAt(to, MINUTES_PER_DAY, club.timezone) : 'infinity';
+  const start = from ? getDayRange(from, club.timezone).start : '-infinity';
+  const end = to ? getDayRange(to, club.timezone).end : 'infinity';
   const { rows } = await sql<LedgerEntry>`
     with entries as (
       select payments.id, payments.seq, payments.club_id, payments.user_id,

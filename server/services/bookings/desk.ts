@@ -1,6 +1,6 @@
 import type { Booking } from '@splitstep/shared/api/types';
 import { DURATIONS } from '@splitstep/shared/api/values';
-import { instantAt, MINUTES_PER_DAY, type LocalDate } from '@splitstep/shared/utils/clubTime';
+import { getDayRange, type LocalDate } from '@splitstep/shared/utils/clubTime';
 import { addMinutes } from '@splitstep/shared/utils/instant';
 import type { ClubContext } from '../core/context';
 import { selectBookings } from './select';
@@ -8,8 +8,7 @@ import { selectBookings } from './select';
 /** The paid bookings that start on a day, in order of play. */
 export function listDayBookings(ctx: ClubContext, date: LocalDate): Promise<Booking[]> {
   const { id, timezone } = ctx.club;
-  const start = instantAt(date, 0, timezone);
-  const end = instantAt(date, MINUTES_PER_DAY, timezone);
+  const { start, end } = getDayRange(date, timezone);
   return (
     selectBookings(ctx)
       .where('clubId', '=', id)

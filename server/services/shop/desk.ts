@@ -2,7 +2,7 @@ import { refuse } from '@splitstep/shared/api/errors';
 import type { Order } from '@splitstep/shared/api/types';
 import { MAX_AMOUNT } from '@splitstep/shared/api/values';
 import { planRefund } from '@splitstep/shared/rules/refund';
-import { instantAt, MINUTES_PER_DAY, type LocalDate } from '@splitstep/shared/utils/clubTime';
+import { getDayRange, type LocalDate } from '@splitstep/shared/utils/clubTime';
 import type { ClubContext, PlayerContext } from '../core/context';
 import { tellClub, tellPlayers } from '../core/signals';
 import { lockSubject, transact, type Tx } from '../core/transaction';
@@ -23,8 +23,8 @@ export const listOrdersOn = (ctx: ClubContext, date: LocalDate) =>
   selectPlacedOrders(ctx)
     .innerJoin('users', 'users.id', 'userId')
     .select('users.name as playerName')
-    .where('orders.createdAt', '>=', instantAt(date, 0, ctx.club.timezone))
-    .where('orders.createdAt', '<', instantAt(date, MINUTES_PER_DAY, ctx.club.timezone))
+    .where('orders.createdAt', '>=', getDayRange(date, ctx.club.timezone).start)
+    .where('orders.createdAt', '<', getDayRange(date, ctx.club.timezone).end)
     .orderBy('seq')
     .execute();
 
