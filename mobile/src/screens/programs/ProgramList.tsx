@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip } from '../../components/Chip';
-import { ChoiceGroup } from '../../components/ChoiceGroup';
+import { ChipRow } from '../../components/ChipRow';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { useTheme } from '../../constants/theme';
@@ -50,7 +50,7 @@ export function ProgramList({ programs }: { programs: Program[] }) {
         {t('programs.title')}
       </Text>
       {kinds.length > 1 && (
-        <ChoiceGroup spokenLabel={t('programs.filterLabel')}>
+        <ChipRow spokenLabel={t('programs.filterLabel')}>
           {filters.map((filter) => (
             <Chip
               key={filter}
@@ -59,7 +59,7 @@ export function ProgramList({ programs }: { programs: Program[] }) {
               onPress={() => setSelectedFilter(filter)}
             />
           ))}
-        </ChoiceGroup>
+        </ChipRow>
       )}
       {current.length > 0 && <ProgramCards programs={current} />}
       {finished.length > 0 && (
