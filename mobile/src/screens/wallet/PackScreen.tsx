@@ -26,7 +26,12 @@ export function PackScreen() {
       footer={
         isValid &&
         pack.remaining > 0 && (
-          <Button label={t('packs.book')} onPress={() => router.dismissTo('/book')} />
+          <Button
+            label={t('packs.book')}
+            onPress={() =>
+              router.dismissTo({ pathname: '/book', params: { type: pack.appliesTo } })
+            }
+          />
         )
       }
     >
