@@ -13,7 +13,14 @@ async function getDeletionRequestedAt(backend, userId) {
 }
 
 test('a deletion request lists each refund, then signs out', async ({ backend, openApp }) => {
-  const member = await (await createClub(backend)).addMember({ credit: 5250 });
+  const [member, friend] = await (await createClub(backend)).addMembers(2, { credit: 5250 });
+  const { id } = await friend.book({
+    court: 'padel-2',
+    at: '2027-03-04 18:00',
+    guestIds: [member.id],
+  });
+  await friend.call('splitCost', { id, ways: 2 });
+  await member.pay((await member.call('takeShare', { id })).checkout);
   await member.book({ at: '2027-03-01 11:00' }, 'credit');
   await member.book({ at: '2027-03-03 10:00' }, 'card');
   const page = await openApp(member, { path: '/me' });
@@ -21,6 +28,7 @@ test('a deletion request lists each refund, then signs out', async ({ backend, o
   await page.getByRole('button', { name: 'Delete account' }).click();
   await expect(page.getByText('$20.00 back as credit')).toBeVisible();
   await expect(page.getByText('$40.00 back to your card')).toBeVisible();
+  await expect(page.getByText('Your $25.00 share comes back only if')).toBeVisible();
   await expectAccessible(page);
   await snap(page, 'delete-account');
 
