@@ -2,6 +2,14 @@ import { getApps } from '@react-native-firebase/app';
 import { getCrashlytics, recordError } from '@react-native-firebase/crashlytics';
 import type { CrashReporter } from '../ports/crashReporter';
 
+/** React Native's typings declare this global without its members. */
+declare const HermesInternal: {
+  enablePromiseRejectionTracker(options: {
+    allRejections: boolean;
+    onUnhandled: (id: number, reason: unknown) => void;
+  }): void;
+};
+
 const PERSONAL_DATA = [
   /[^\s@"'<>]+@[\p{L}\d-]+(\.[\p{L}\d-]+)+/gu, // e-mail addresses
   /[\w.-]{32,}/g, // tokens and ids
@@ -20,14 +28,28 @@ function withoutPersonalData(thrown: unknown): Error {
   return copy;
 }
 
+/** Call after `getCrashlytics`, which installs the global handler that this one wraps. */
+function installErrorHandlers(recordNonFatal: (error: unknown) => void) {
+  const reportCrash = ErrorUtils.getGlobalHandler();
+  // Crashlytics's handler ignores `isFatal` and terminates the app.
+  ErrorUtils.setGlobalHandler((error, isFatal) =>
+    isFatal ? reportCrash(withoutPersonalData(error), isFatal) : recordNonFatal(error),
+  );
+
+  // Crashlytics tracks only the `promise` package, and Hermes has its own Promise.
+  HermesInternal.enablePromiseRejectionTracker({
+    allRejections: true,
+    onUnhandled: (_id, reason) => recordNonFatal(reason),
+  });
+}
+
 /** Sets no user id or attribute. A build with no Firebase project reports nothing. */
 export function createCrashlyticsReporter(): CrashReporter {
   if (getApps().length === 0) return { recordError() {} };
 
   const crashlytics = getCrashlytics();
-  // That call installed Crashlytics's handler for uncaught errors; this one goes in front of it.
-  const reportCrash = ErrorUtils.getGlobalHandler();
-  ErrorUtils.setGlobalHandler((error, isFatal) => reportCrash(withoutPersonalData(error), isFatal));
-
-  return { recordError: (error) => recordError(crashlytics, withoutPersonalData(error)) };
+  const recordNonFatal = (error: unknown) => recordError(crashlytics, withoutPersonalData(error));
+  // In development, Crashlytics collects nothing and React Native shows these errors in LogBox.
+  if (!__DEV__) installErrorHandlers(recordNonFatal);
+  return { recordError: recordNonFatal };
 }

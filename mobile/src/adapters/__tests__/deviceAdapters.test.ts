@@ -64,6 +64,11 @@ describe('crash reports', () => {
       getGlobalHandler: () => handler,
       setGlobalHandler: (next) => (handler = next),
     };
+    globalThis.HermesInternal = { enablePromiseRejectionTracker: jest.fn() };
+    globalThis.__DEV__ = false;
+  });
+  afterEach(() => {
+    globalThis.__DEV__ = true;
   });
 
   test('crashes and non-fatal errors keep their frames and lose personal data', () => {
@@ -75,6 +80,33 @@ describe('crash reports', () => {
       expect(report.stack).toContain('deviceAdapters.test.ts');
       expect(report.stack + JSON.stringify(report)).not.toMatch(/maya|0199/i);
     }
+  });
+
+  test('an unhandled rejection is recorded without personal data', () => {
+    createCrashlyticsReporter();
+    const [trackerOptions] = HermesInternal.enablePromiseRejectionTracker.mock.lastCall;
+
+    trackerOptions.onUnhandled(0, personal);
+
+    expect(trackerOptions.allRejections).toBe(true);
+    expect(recordError.mock.lastCall[1].message).toBe('No [redacted], [redacted] or [redacted]');
+  });
+
+  test('a non-fatal global error does not reach the handler that terminates the app', () => {
+    createCrashlyticsReporter();
+
+    ErrorUtils.getGlobalHandler()(personal, false);
+
+    expect(uncaught).not.toHaveBeenCalled();
+    expect(recordError).toHaveBeenCalledTimes(1);
+  });
+
+  test("a development build keeps React Native's rejection tracker", () => {
+    globalThis.__DEV__ = true;
+
+    createCrashlyticsReporter();
+
+    expect(HermesInternal.enablePromiseRejectionTracker).not.toHaveBeenCalled();
   });
 
   test('a build with no Firebase project reports nothing', () => {
