@@ -4,13 +4,14 @@ import { act, fireEvent, renderHook, screen, waitFor } from '@testing-library/re
 import { queryClient } from '../../mobile/src/api/queryClient';
 import { ConnectionBanner } from '../../mobile/src/features/status/ConnectionBanner';
 import { signOut, useStage, useVerifyCode } from '../../mobile/src/hooks/account';
-import { useActiveClub } from '../../mobile/src/hooks/clubs';
+import { useActiveClub, useJoinClub } from '../../mobile/src/hooks/clubs';
 import { useClubWrite } from '../../mobile/src/hooks/clubWrite';
 import { useNow } from '../../mobile/src/hooks/now';
 import { useClubQuery } from '../../mobile/src/hooks/reads';
 import { useWallet } from '../../mobile/src/hooks/wallet';
 import { i18n } from '../../mobile/src/i18n';
 import { switchClub } from '../../mobile/src/stores/session';
+import { NO_REPLY } from './support/network';
 import { elapse, preparePhone } from './support/phone';
 import { accountOf, clubNamed, scriptServer } from './support/scriptedServer';
 
@@ -26,6 +27,7 @@ const useApp = () => ({
   taken: useClubQuery('availability', 'getAvailability', { date: '2027-03-01' }).data?.taken,
   now: useNow(),
   verify: useVerifyCode(),
+  join: useJoinClub(),
   cancel: useClubWrite('cancelBooking', ['wallet']),
 });
 
@@ -101,6 +103,34 @@ describe('accounts and clubs', () => {
     expect(await storedOnPhone()).not.toContain('credit');
   });
 
+  test('a write that succeeds after sign-out leaves nothing in the cache', async () => {
+    let resolveJoin;
+    const { app } = await startApp({
+      joinClub: () => new Promise((resolve) => (resolveJoin = resolve)),
+    });
+    await act(async () => app().join.mutate({ clubId: 'unlisted' }));
+    await act(signOut);
+
+    resolveJoin({ club: clubNamed('unlisted') });
+    await elapse();
+
+    expect(JSON.stringify(queryClient.getQueriesData({}))).not.toContain('unlisted');
+  });
+
+  test('a write that fails after sign-out offers no Retry', async () => {
+    let rejectJoin;
+    const { app } = await startApp({
+      joinClub: () => new Promise((_, reject) => (rejectJoin = reject)),
+    });
+    await act(async () => app().join.mutate({ clubId: 'unlisted' }));
+    await act(signOut);
+
+    rejectJoin(NO_REPLY);
+    await elapse();
+
+    expect(screen.queryByText('Retry')).toBeNull();
+  });
+
   test('an offline sign-out reaches the server when the connection returns', async () => {
     const { phone, setConnected } = await startApp();
     await setConnected(false);
@@ -133,6 +163,19 @@ describe('accounts and clubs', () => {
     await act(signOut);
     expect(i18n.language).toBe('en');
   });
+});
+
+test('a double tap sends a write once', async () => {
+  const { server, app } = await startApp({ cancelBooking: () => ({}) });
+  const { cancel } = app();
+
+  await act(async () => {
+    cancel.mutate({ id: 'booking' });
+    cancel.mutate({ id: 'booking' });
+  });
+  await elapse();
+
+  expect(server.callsTo('cancelBooking')).toHaveLength(1);
 });
 
 describe('offline', () => {

@@ -1,7 +1,9 @@
 import type { ErrorCode } from '@splitstep/shared/api/errors';
 import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
 import { isOutage, isRefusal } from '../api/failure';
 import { showFailure } from '../api/failureMessage';
+import { useSession } from '../stores/session';
 import { useIsOffline } from './connection';
 import { useServices } from './services';
 
@@ -15,6 +17,8 @@ export interface WriteOptions<Input, Output> extends Outcomes<Input, Output> {
   handles?: readonly ErrorCode[];
 }
 
+const getUserId = () => useSession.getState().user?.id;
+
 /** A write whose failure is always shown. An outage offers Retry, which repeats the whole call. */
 export function useWrite<Input = void, Output = unknown>(
   write: (input: Input) => Promise<Output>,
@@ -25,15 +29,26 @@ export function useWrite<Input = void, Output = unknown>(
   const { mutateAsync, isPending, variables, error, reset } = useMutation({
     mutationFn: (call: { input: Input; run: typeof write }) => call.run(call.input),
   });
+  // `isPending` changes on the next render, which can come after the second tap of a double tap.
+  const isInFlight = useRef(false);
 
   function mutate(input: Input, once: Outcomes<Input, Output> = {}) {
+    if (isInFlight.current) return;
+    isInFlight.current = true;
+    const senderId = getUserId();
+    // The next account on this device must get neither a cache update nor a Retry action.
+    const hasSignedOut = () => senderId !== undefined && senderId !== getUserId();
+
     // `write` travels with the call, so a retry after a club switch still goes to the first club.
     mutateAsync({ input, run: write }).then(
       (reply) => {
-        always.onSuccess?.(reply, input);
+        isInFlight.current = false;
+        if (!hasSignedOut()) always.onSuccess?.(reply, input);
         once.onSuccess?.(reply, input);
       },
       (failure: Error) => {
+        isInFlight.current = false;
+        if (hasSignedOut()) return;
         const isHandled = isRefusal(failure) && handles.includes(failure.code);
         if (!isHandled) showFailure(failure, () => mutate(input, once));
         if (!isRefusal(failure) && !isOutage(failure)) crashReporter.recordError(failure);
