@@ -1,7 +1,7 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useAccountSync, useStage } from './hooks/account';
 import { upcomingBookingsQuery } from './hooks/bookings';
-import { useReceiptRecovery } from './hooks/checkout';
+import { useCheckoutRecovery } from './hooks/checkoutRecovery';
 import { useMyClubs } from './hooks/clubs';
 import { useLanguageSync } from './hooks/format';
 import { useLiveChannel } from './hooks/live';
@@ -27,7 +27,7 @@ export function BackgroundWork() {
   useAccountSync();
   useLanguageSync();
   useLiveChannel();
-  useReceiptRecovery();
+  useCheckoutRecovery();
   const { data: clubs = [] } = useMyClubs();
   const isInClub = useStage() === 'inClub';
   return (

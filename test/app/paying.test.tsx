@@ -1,5 +1,7 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { refuse } from '@splitstep/shared/api/errors';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { queryClient } from '../../mobile/src/api/queryClient';
 import { PaySheet } from '../../mobile/src/features/pay/PaySheet';
 import { plainBill } from '../../mobile/src/features/pay/plainBill';
 import { elapse, preparePhone } from './support/phone';
@@ -38,6 +40,7 @@ async function openSheet({
     announceCheckout: ({ request }) => ({ productId: request.id }),
     payCheckout: () => ({}),
     releaseCheckout: () => ({ checkout: { ...checkout, status: 'released' } }),
+    restoreReceipts: () => ({ items: [] }),
     ...answers,
   });
   const billing = {
@@ -68,8 +71,22 @@ async function openSheet({
     screen.rerender(sheet(changed));
     await elapse();
   }
+
+  /** Simulates a killed process: the unmount's requests and storage writes have no effect. */
+  async function restartApp() {
+    const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+    screen.unmount();
+    await elapse();
+    queryClient.clear();
+    await AsyncStorage.multiSet(storedEntries);
+    const serverAfterRestart = scriptServer(server.answers);
+    render(sheet({ open: false }), { wrapper: phone.wrapper });
+    await elapse();
+    await elapse();
+    return serverAfterRestart;
+  }
   const sent = (name) => server.callsTo(name).map(({ request }) => request);
-  return { server, phone, billing, reserve, onPaid, change, sent };
+  return { server, phone, billing, reserve, onPaid, change, sent, restartApp };
 }
 
 test('a pack is preselected, and the button says what it costs', async () => {
@@ -150,16 +167,20 @@ test('a 500 after the charge, then Retry, charges once', async () => {
   expect(onPaid).toHaveBeenCalledTimes(1);
 });
 
-test('closing after a charge that had no answer hands the receipt in and keeps the hold', async () => {
-  const { change, sent } = await openSheet({
-    answers: {
-      payCheckout: () => refuse('server_error'),
-      restoreReceipts: () => ({ items: [{ amount: 4000, currency: 'USD', refunds: [] }] }),
-    },
+test('closing after an unconfirmed charge restores the receipt before any release', async () => {
+  const { server, change, sent } = await openSheet({
+    answers: { payCheckout: () => refuse('server_error') },
   });
+  let releasesBeforeRestore;
+  server.answers.restoreReceipts = () => {
+    releasesBeforeRestore = sent('releaseCheckout');
+    return { items: [{ amount: 4000, currency: 'USD', refunds: [] }] };
+  };
   await press('Confirm · $40.00');
+
   await change({ open: false });
-  expect(sent('releaseCheckout')).toEqual([]);
+
+  expect(releasesBeforeRestore).toEqual([]);
   expect(screen.getByText(/payment of \$40.00 went through/)).toBeTruthy();
 });
 
@@ -182,22 +203,115 @@ test('a payment that could not be honoured is explained', async () => {
   expect(onPaid).not.toHaveBeenCalled();
 });
 
-test('a resumed checkout is paid without reserving', async () => {
-  const { reserve, sent } = await openSheet({ resume: { ...checkout, id: 'resumed' } });
+test('confirming after the hold has lapsed reserves again', async () => {
+  const { server, billing, reserve, sent } = await openSheet();
+  reserve.mockResolvedValueOnce({ ...checkout, id: 'lapsed' });
+  billing.purchase.mockResolvedValueOnce(declined);
   await press('Confirm · $40.00');
-  expect(reserve).not.toHaveBeenCalled();
-  expect(sent('payCheckout')).toMatchObject([{ id: 'resumed' }]);
+
+  server.answers.announceCheckout = ({ request }) =>
+    request.id === 'lapsed' ? refuse('hold_expired') : { productId: request.id };
+  await press('Confirm · $40.00');
+
+  expect(sent('payCheckout')).toMatchObject([{ id: 'first' }]);
 });
 
-test('confirming after the hold has lapsed reserves again', async () => {
-  const announceCheckout = ({ request }) =>
-    request.id === 'lapsed' ? refuse('hold_expired') : { productId: request.id };
-  const { sent } = await openSheet({
-    resume: { ...checkout, id: 'lapsed' },
-    answers: { announceCheckout },
+test('selecting another method removes the Retry action of the failed attempt', async () => {
+  await openSheet({
+    wallet: { credit: 5000 },
+    answers: { announceCheckout: () => refuse('server_error') },
   });
+  await press(/^Card/, 'radio');
   await press('Confirm · $40.00');
-  expect(sent('payCheckout')).toMatchObject([{ id: 'first' }]);
+  expect(screen.getByText('Retry')).toBeOnTheScreen();
+
+  await press(/^Club credit/, 'radio');
+
+  expect(screen.queryByText('Retry')).toBeNull();
+});
+
+test('a rate-limited receipt blocks a second payment by another method', async () => {
+  await openSheet({
+    wallet: { credit: 5000 },
+    answers: { payCheckout: () => refuse('rate_limited') },
+  });
+  await press(/^Card/, 'radio');
+
+  await press('Confirm · $40.00');
+
+  expect(screen.getByRole('radio', { name: /^Club credit/ })).toBeDisabled();
+});
+
+test('a charge whose purchase call rejected is restored after a payment by credit', async () => {
+  const receipts = [];
+  const { billing, change, sent } = await openSheet({ wallet: { credit: 5000 }, receipts });
+  billing.purchase.mockImplementationOnce(async () => {
+    receipts.push('receipt');
+    throw new Error('Connection reset');
+  });
+  await press(/^Card/, 'radio');
+  await press('Confirm · $40.00');
+  await press(/^Club credit/, 'radio');
+  await press('Confirm · $40.00');
+
+  await change({ open: false });
+
+  expect(sent('restoreReceipts')).toEqual([{ receipts: ['receipt'] }]);
+});
+
+describe('an unpaid hold', () => {
+  async function openSheetWithHold(options = {}) {
+    const fixture = await openSheet(options);
+    fixture.reserve.mockResolvedValue({ ...checkout, amount: 4500 });
+    await press('Confirm · $40.00');
+    return fixture;
+  }
+
+  test('is released at the next start after the app is killed', async () => {
+    const { restartApp } = await openSheetWithHold({ hasCard: false, wallet: { credit: 5000 } });
+
+    const server = await restartApp();
+
+    expect(server.callsTo('releaseCheckout')).toMatchObject([
+      { request: { clubId: 'harbor', id: 'first' } },
+    ]);
+  });
+
+  test('is not released at the next start until the receipts are restored', async () => {
+    const receipts = [];
+    const { server, restartApp } = await openSheetWithHold({ receipts });
+    receipts.push('receipt');
+    let resolveRestore;
+    server.answers.restoreReceipts = () => new Promise((resolve) => (resolveRestore = resolve));
+
+    const serverAfterRestart = await restartApp();
+    expect(serverAfterRestart.callsTo('releaseCheckout')).toHaveLength(0);
+
+    resolveRestore({ items: [] });
+    await elapse();
+    expect(serverAfterRestart.callsTo('releaseCheckout')).toHaveLength(1);
+  });
+
+  test('is released on reconnection if its sheet was closed offline', async () => {
+    const { server, phone, change } = await openSheetWithHold();
+    const releaseCheckout = jest.spyOn(server.answers, 'releaseCheckout');
+    server.isDown = true;
+    await change({ open: false });
+
+    server.isDown = false;
+    act(() => phone.connectivity.set(true));
+    await elapse(1000);
+
+    expect(releaseCheckout).toHaveBeenCalledTimes(1);
+  });
+
+  test('is kept by a refresh while its sheet is open', async () => {
+    const { sent } = await openSheetWithHold();
+
+    await act(() => queryClient.refetchQueries());
+
+    expect(sent('releaseCheckout')).toEqual([]);
+  });
 });
 
 test('with no billing and too little credit, the player is sent to the desk', async () => {

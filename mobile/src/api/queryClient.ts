@@ -35,8 +35,9 @@ function retryFailedReads() {
 }
 
 /** The start of a key for what belongs to the player across clubs. */
-export const myKey = (subject: 'profile' | 'clubs' | 'notifications' | 'settings' | 'receipts') =>
-  ['me', subject] as const;
+export const myKey = (
+  subject: 'profile' | 'clubs' | 'notifications' | 'settings' | 'checkoutRecovery',
+) => ['me', subject] as const;
 
 /** Refetches what is on screen under `queryKey`, and the rest when it is next shown. */
 export async function refetch(queryKey: QueryKey) {

@@ -3,14 +3,20 @@ export interface Toast {
   action?: { label: string; onPress: () => void };
 }
 
-const listeners = new Set<(toast: Toast) => void>();
+type ToastListener = (toast: Toast | undefined) => void;
+
+const listeners = new Set<ToastListener>();
 
 /** Replaces the toast on screen. It can be called outside React. */
 export function showToast(toast: Toast) {
   listeners.forEach((listener) => listener({ ...toast }));
 }
 
-export function onToast(listener: (toast: Toast) => void) {
+export function dismissToast() {
+  listeners.forEach((listener) => listener(undefined));
+}
+
+export function onToast(listener: ToastListener) {
   listeners.add(listener);
   return () => void listeners.delete(listener);
 }

@@ -4,6 +4,7 @@ import { keepCacheStored, restoreCache } from '../api/offlineCache';
 import { watchReachability } from '../api/reachability';
 import type { Services } from '../ports/services';
 import { useCarts } from '../stores/carts';
+import { useHolds } from '../stores/holds';
 import { usePushPermissionStore } from '../stores/pushPermission';
 import { useServerClock } from '../stores/serverClock';
 import { endSession, useSession } from '../stores/session';
@@ -24,6 +25,7 @@ async function restore(services: Services) {
     useSession.persist.rehydrate(),
     useServerClock.persist.rehydrate(),
     useCarts.persist.rehydrate(),
+    useHolds.persist.rehydrate(),
     usePushPermissionStore.persist.rehydrate(),
   ]);
   await restoreSession().catch(report);

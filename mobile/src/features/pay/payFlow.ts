@@ -4,7 +4,10 @@ import type { PaymentOption } from '@splitstep/shared/rules/paymentMethods';
 import { createStore } from 'zustand';
 import { api } from '../../api/client';
 import { isRefusal } from '../../api/failure';
+import { releaseHold, waitForRelease } from '../../api/releaseHold';
+import { startCheckoutRecovery } from '../../hooks/checkoutRecovery';
 import type { BillingService } from '../../ports/billing';
+import { addHold, markHoldAbandoned, removeHold } from '../../stores/holds';
 
 /** Why paying stopped, for the player to read before confirming again. */
 export type Setback =
@@ -33,29 +36,27 @@ const METHOD_REFUSALS: ErrorCode[] = [
   'method_not_allowed',
   'not_enough_credit',
   'pack_not_valid',
-  'rate_limited',
   'receipt_not_valid',
 ];
 
-/** The next reservation waits for this, or it could collide with the player's own last hold. */
-let releasing: Promise<unknown> = Promise.resolve();
-
-function release({ clubId, id }: Checkout): Promise<Checkout | undefined> {
-  // One that fails needs no retry, since the hold lapses by itself.
-  const released = api('releaseCheckout', { clubId, id }).then(
-    ({ checkout }) => checkout,
-    () => undefined,
-  );
-  releasing = released;
-  return released;
+/** Resolves to undefined if the request fails, and leaves the retry to the checkout recovery. */
+async function releaseWithRetry(hold: Checkout): Promise<Checkout | undefined> {
+  try {
+    return await releaseHold(hold);
+  } catch {
+    startCheckoutRecovery();
+    return undefined;
+  }
 }
 
 /** The steps of buying one thing: reserve it, charge the card if that is the way, and pay. */
-export function createPayFlow(resumed?: Checkout) {
-  const store = createStore<PayState>(() => ({ hold: resumed, isBusy: false, isDone: false }));
+export function createPayFlow() {
+  const store = createStore<PayState>(() => ({ isBusy: false, isDone: false }));
   const { getState, setState } = store;
   let running: Promise<unknown> = Promise.resolve();
   let isAbandoned = false;
+  /** The checkouts for which the processor may have a charge that the server has not recorded. */
+  const unsettledCheckoutIds = new Set<string>();
 
   /** Undefined when the card was declined, or the player backed out of the processor's dialog. */
   async function choose(
@@ -66,7 +67,10 @@ export function createPayFlow(resumed?: Checkout) {
     if (!billing) refuse('card_not_accepted');
 
     const { productId } = await api('announceCheckout', { clubId, id });
+    // Added first, because `purchase` can reject after it has charged the card.
+    unsettledCheckoutIds.add(id);
     const result = await billing.purchase(productId);
+    if (result.status !== 'approved') unsettledCheckoutIds.delete(id);
     if (result.status === 'declined') {
       setState({ setback: { kind: 'declined', reason: result.reason } });
     }
@@ -78,17 +82,19 @@ export function createPayFlow(resumed?: Checkout) {
     if (!choice) return false;
     setState({ unanswered: choice });
     await api('payCheckout', { clubId: hold.clubId, id: hold.id, ...choice });
+    if (choice.receipt) unsettledCheckoutIds.delete(hold.id);
     return true;
   }
 
   async function reserveAndPay(attempt: Attempt): Promise<boolean> {
     const earlierHold = getState().hold;
-    const hold = earlierHold ?? (await releasing.then(() => attempt.reserve()));
+    const hold = earlierHold ?? (await waitForRelease().then(() => attempt.reserve()));
     if (!hold || hold.status === 'paid') {
       setState({ hold });
       return true;
     }
 
+    addHold(hold);
     const isRepriced = hold.amount !== attempt.shown;
     setState({
       hold,
@@ -99,12 +105,13 @@ export function createPayFlow(resumed?: Checkout) {
     try {
       return await pay(hold, attempt);
     } catch (error) {
-      if (!isRefusal(error)) throw error;
+      // A rate-limited request was not processed, so its receipt must be sent again.
+      if (!isRefusal(error) || error.code === 'rate_limited') throw error;
       setState({ unanswered: undefined });
       if (error.code === 'already_paid') return true;
       if (METHOD_REFUSALS.includes(error.code)) throw error;
 
-      await release(hold);
+      await releaseWithRetry(hold);
       setState({ hold: undefined });
       if (error.code === 'hold_expired' && earlierHold) return reserveAndPay(attempt);
       if (error.code !== 'payment_refunded') throw error;
@@ -117,6 +124,8 @@ export function createPayFlow(resumed?: Checkout) {
     setState({ isBusy: true, setback: undefined });
     try {
       const isDone = await reserveAndPay(attempt);
+      const { hold } = getState();
+      if (isDone && hold) removeHold(hold);
       if (isDone) setState({ isDone, unanswered: undefined });
       return isDone;
     } finally {
@@ -136,15 +145,19 @@ export function createPayFlow(resumed?: Checkout) {
       return outcome;
     },
 
-    /** Lets go of the hold, unless a card has been charged for it or it was made elsewhere. */
-    async abandon(): Promise<'nothingHeld' | 'charged' | 'paid' | 'released'> {
+    /** Releases the hold. If a card may have been charged, its receipt is restored first. */
+    async abandon(): Promise<'nothingHeld' | 'recovering' | 'paid' | 'released'> {
       isAbandoned = true;
       await running;
-      const { hold, unanswered, isDone } = getState();
-      if (unanswered?.receipt) return 'charged';
-      if (!hold || isDone || hold === resumed) return 'nothingHeld';
+      const { hold, isDone } = getState();
+      if (unsettledCheckoutIds.size > 0) {
+        if (hold) markHoldAbandoned(hold);
+        startCheckoutRecovery();
+        return 'recovering';
+      }
+      if (!hold || isDone) return 'nothingHeld';
       setState({ hold: undefined, unanswered: undefined, setback: undefined });
-      return (await release(hold))?.status === 'paid' ? 'paid' : 'released';
+      return (await releaseWithRetry(hold))?.status === 'paid' ? 'paid' : 'released';
     },
 
     /** React may run an effect's clean-up and then the effect again. */

@@ -10,8 +10,8 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useStore } from 'zustand';
 import { isRefusal } from '../../api/failure';
 import { refetchAfter, refetchTopics } from '../../api/queryClient';
-import { showToast } from '../../components/toast';
-import { recoverReceipts, useAcceptsCard } from '../../hooks/checkout';
+import { dismissToast, showToast } from '../../components/toast';
+import { useAcceptsCard } from '../../hooks/checkout';
 import { useClub } from '../../hooks/clubs';
 import { useServices } from '../../hooks/services';
 import { useWallet } from '../../hooks/wallet';
@@ -27,8 +27,6 @@ export interface PayOptions<Reserved extends Checkout | undefined> {
   reserve: () => Promise<Reserved>;
   /** What is being bought, such as `reserve`'s request. When it changes, the hold is released. */
   item?: unknown;
-  /** A checkout that is already held, to pay in place of reserving. Closing leaves it standing. */
-  resume?: Checkout | null;
   /** The topics to refetch, besides the wallet. */
   changes?: readonly Topic[];
   /** The checkout's `subjectId` is the booking, order or whatever else was bought. */
@@ -43,13 +41,12 @@ export type Pay = ReturnType<typeof usePay>;
 export const optionKey = ({ method, pack }: PaymentOption) => pack?.id ?? method;
 
 /** A flow for each item, which is abandoned when the item changes or the component unmounts. */
-function useFlow(item: string, resume: Checkout | undefined, refetch: () => void) {
-  const [current, setCurrent] = useState(() => ({ item, flow: createPayFlow(resume) }));
-  if (current.item !== item) setCurrent({ item, flow: createPayFlow(resume) });
+function useFlow(item: string, refetch: () => void) {
+  const [current, setCurrent] = useState(() => ({ item, flow: createPayFlow() }));
+  if (current.item !== item) setCurrent({ item, flow: createPayFlow() });
   const { flow } = current;
 
   const onAbandoned = useEffectEvent((outcome: Awaited<ReturnType<typeof flow.abandon>>) => {
-    if (outcome === 'charged') recoverReceipts();
     if (outcome === 'paid') showToast({ message: i18n.t('pay.wentThrough') });
     if (outcome !== 'nothingHeld') refetch();
   });
@@ -66,7 +63,7 @@ function useFlow(item: string, resume: Checkout | undefined, refetch: () => void
  * that unmounts when the player gives up, since that is what releases the hold.
  */
 export function usePay<Reserved extends Checkout | undefined>(purchase: PayOptions<Reserved>) {
-  const { reserve, item, resume, changes = [], onPaid, handles, onRefused } = purchase;
+  const { reserve, item, changes = [], onPaid, handles, onRefused } = purchase;
   const { billing } = useServices();
   const { id: clubId, timezone } = useClub();
   const acceptsCard = useAcceptsCard();
@@ -75,7 +72,7 @@ export function usePay<Reserved extends Checkout | undefined>(purchase: PayOptio
 
   const topics: Topic[] = ['wallet', ...changes];
   const refetch = () => refetchTopics(clubId, topics);
-  const flow = useFlow(JSON.stringify([clubId, item]), resume ?? undefined, refetch);
+  const flow = useFlow(JSON.stringify([clubId, item]), refetch);
   const { hold, unanswered, setback, isBusy, isDone } = useStore(flow.store);
 
   const confirm = (attempt: Attempt) => refetchAfter(flow.confirm(attempt), clubId, topics);
@@ -105,7 +102,11 @@ export function usePay<Reserved extends Checkout | undefined>(purchase: PayOptio
     bill,
     options,
     selected,
-    select: (option: PaymentOption) => setPickedKey(optionKey(option)),
+    select: (option: PaymentOption) => {
+      // A Retry toast would repeat the failed attempt with the previously selected method.
+      dismissToast();
+      setPickedKey(optionKey(option));
+    },
     confirm: () => {
       if (!selected) return;
       setPickedKey(optionKey(selected));
