@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { endpoints } from '@splitstep/shared/api/endpoints';
+import { resolvePath } from '@splitstep/shared/api/resolvePath';
 import { IDEMPOTENCY_HEADER, routes, type RouteName } from '@splitstep/shared/api/routes';
 import { errorReply } from '@splitstep/shared/api/schemas/common';
 import type { Reply } from '@splitstep/shared/api/types';
@@ -17,20 +18,14 @@ export function send(
   request: object,
   { token, key }: CallOptions = {},
 ) {
-  const { method, path } = routes[name];
-  const fields = new Map<string, unknown>(
-    Object.entries(request).filter(([, value]) => value !== undefined),
-  );
-  const url = new URL(
-    path.replace(/:(\w+)/g, (_match, parameter: string) => {
-      const value = String(fields.get(parameter));
-      fields.delete(parameter);
-      return encodeURIComponent(value);
-    }),
-    baseUrl,
-  );
-  if (method === 'GET')
-    fields.forEach((value, field) => url.searchParams.set(field, String(value)));
+  const { method } = routes[name];
+  const { path, fields } = resolvePath(name, request);
+  const url = new URL(path, baseUrl);
+  if (method === 'GET') {
+    for (const [field, value] of Object.entries(fields)) {
+      if (value !== undefined) url.searchParams.set(field, String(value));
+    }
+  }
   return fetch(url, {
     method,
     headers: {
@@ -38,7 +33,7 @@ export function send(
       ...(token && { authorization: `Bearer ${token}` }),
       ...(key && { [IDEMPOTENCY_HEADER]: key }),
     },
-    body: method === 'GET' ? undefined : JSON.stringify(Object.fromEntries(fields)),
+    body: method === 'GET' ? undefined : JSON.stringify(fields),
   });
 }
 

@@ -1,4 +1,5 @@
 import { Refusal } from '@splitstep/shared/api/errors';
+import { resolvePath } from '@splitstep/shared/api/resolvePath';
 import {
   IDEMPOTENCY_HEADER,
   routes,
@@ -20,13 +21,8 @@ export type Transport = <N extends RouteName>(
 ) => Promise<Reply<N>>;
 
 function toHttp(name: RouteName, request: object): AxiosRequestConfig {
-  const { method, path } = routes[name];
-  const fields: Record<string, unknown> = { ...request };
-  const url = path.replace(/:(\w+)/g, (_, parameter: string) => {
-    const value = String(fields[parameter]);
-    delete fields[parameter];
-    return encodeURIComponent(value);
-  });
+  const { method } = routes[name];
+  const { path: url, fields } = resolvePath(name, request);
   return method === 'GET' ? { method, url, params: fields } : { method, url, data: fields };
 }
 
