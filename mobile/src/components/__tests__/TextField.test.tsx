@@ -7,7 +7,7 @@ import { TextField } from '../TextField';
 
 jest.useFakeTimers();
 
-it('commits typed text immediately when its state is outside the sheet', () => {
+it('commits typed text immediately when its state is outside the sheet', async () => {
   const committedValues = [];
   function NoteSheet() {
     const [note, setNote] = useState('');
@@ -23,7 +23,7 @@ it('commits typed text immediately when its state is outside the sheet', () => {
   }
   render(<NoteSheet />, { wrapper: SheetHost });
 
-  fireEvent.changeText(screen.getByLabelText('Note'), 'Doubles');
+  fireEvent.changeText(await screen.findByLabelText('Note'), 'Doubles');
 
   expect(committedValues).toEqual(['Doubles']);
 });
