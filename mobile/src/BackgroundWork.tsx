@@ -6,11 +6,12 @@ import { useMyClubs } from './hooks/clubs';
 import { useLanguageSync } from './hooks/format';
 import { useLiveChannel } from './hooks/live';
 import { useDeviceRegistration, usePermissionRequestAfterBooking } from './hooks/push';
-import { walletQuery } from './hooks/wallet';
+import { creditEntriesQuery, walletQuery } from './hooks/wallet';
 
 /** Keeps a club's upcoming bookings and wallet fresh, for a switch and for reading offline. */
 function KeepAtHand({ clubId }: { clubId: string }) {
   useQuery(walletQuery(clubId));
+  useInfiniteQuery(creditEntriesQuery(clubId));
   useInfiniteQuery(upcomingBookingsQuery(clubId));
   return null;
 }

@@ -206,6 +206,14 @@ describe('offline', () => {
     expect(await storedOnPhone()).toContain('lakeside-booking');
   });
 
+  test('the credit ledger is stored before the wallet screen is opened', async () => {
+    await startApp({ listCreditEntries: () => ({ items: [{ id: 'ledger-entry' }] }) });
+
+    await elapse(2000);
+
+    expect(await storedOnPhone()).toContain('ledger-entry');
+  });
+
   test('a write that times out takes the app offline and is not sent again by itself', async () => {
     const { server, app } = await startApp();
     server.isDown = true;

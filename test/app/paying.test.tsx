@@ -318,6 +318,7 @@ test('with no billing and too little credit, the player is sent to the desk', as
   await openSheet({ hasCard: false, wallet: { credit: 1500 } });
   expect(screen.queryByText('Card')).toBeNull();
   expect(screen.getByText('Credit is sold at the desk')).toBeTruthy();
+  expect(screen.getByRole('button', { name: /^Contact/ })).toBeEnabled();
   expect(screen.getByRole('button', { name: 'Confirm · $40.00' })).toBeDisabled();
 });
 

@@ -1,11 +1,14 @@
-import { useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useClub } from './clubs';
-import { clubQuery, useClubPages } from './reads';
+import { clubPages, clubQuery, useClubPages } from './reads';
 
 export const walletQuery = (clubId: string) => clubQuery(clubId, 'wallet', 'getWallet', {});
 
 export const useWallet = () => useQuery(walletQuery(useClub().id));
 
-export const useCreditEntries = () => useClubPages('wallet', 'listCreditEntries', {});
+export const creditEntriesQuery = (clubId: string) =>
+  clubPages(clubId, 'wallet', 'listCreditEntries', {});
+
+export const useCreditEntries = () => useInfiniteQuery(creditEntriesQuery(useClub().id));
 
 export const usePayments = () => useClubPages('wallet', 'listPayments', {});

@@ -18,6 +18,7 @@ export const clubNamed = (id: string) => ({
   name: id,
   timezone: 'America/New_York',
   policy: { currency: 'USD' },
+  contact: { phone: '555 0100' },
   acceptsCard: true,
 });
 
