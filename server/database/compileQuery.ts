@@ -31,7 +31,8 @@ const createPlaceholder = <Value>(getValue: ValueGetter) =>
   sql.val(new UnboundParameter(getValue)).$castTo<Value>();
 
 const scopePlaceholders = {
-  now: createPlaceholder<Instant>((ctx) => ctx.now),
+  // The subquery hides the value from the planner, which would otherwise plan each execution anew.
+  now: sql<Instant>`(select ${createPlaceholder((ctx) => ctx.now)}::timestamptz)`,
   userId: createPlaceholder<string>((ctx) => ctx.userId),
   club: { id: createPlaceholder<string>((ctx) => ctx.club?.id) },
 };

@@ -91,9 +91,9 @@ export const openSlots = (grid: Availability, minutes: number, window: BookingWi
   dayStarts(grid).flatMap((start) => offerOnAnyCourt(grid, { start, minutes }, window) ?? []);
 
 /** A half-open range in milliseconds since the epoch. */
-export type EpochRange = [start: number, end: number];
+type EpochRange = [start: number, end: number];
 
-interface ResourceRanges {
+export interface ResourceRanges {
   resourceId: string;
   /** Null marks the ranges as free. */
   kind: ClaimKind | null;

@@ -1,8 +1,7 @@
-import DataLoader from 'dataloader';
 import { sql } from 'kysely';
 import { refuse } from '@splitstep/shared/api/errors';
-import type { Database } from '../../database/connection';
 import { clubAtRevision } from '../clubs/setup';
+import { batchQuery } from '../core/batchQuery';
 import type { ClubSetup, Context } from '../core/context';
 import type { Bearer } from './accessTokens';
 
@@ -18,38 +17,15 @@ interface SessionState {
   revision: string | null;
 }
 
-type SessionLoader = DataLoader<SessionKey, SessionState | undefined>;
-
-async function querySessions(db: Database, keys: readonly SessionKey[]) {
-  const sessionIds = keys.map((key) => key.sessionId);
-  const clubIds = keys.map((key) => key.clubId);
-  const { rows } = await sql<SessionState & { keyNumber: number }>`
-    select key_number, received_generation,
-      (select deletion_requested_at is not null from users
-       where id = sessions.user_id) as is_deletion_requested,
-      (select (select revision from clubs where id = keys.club_id) from club_memberships
-       where club_id = keys.club_id and user_id = sessions.user_id and status = 'active') as revision
-    from unnest(${sessionIds}::uuid[], ${clubIds}::uuid[])
-      with ordinality as keys (session_id, club_id, key_number),
-      lateral (select * from sessions where id = session_id limit 1) as sessions`.execute(db);
-  const rowsByIndex = new Map(rows.map((row) => [row.keyNumber - 1, row]));
-  return keys.map((_key, index) => rowsByIndex.get(index));
-}
-
-const sessionLoaders = new WeakMap<Database, SessionLoader>();
-
-/** Requests that arrive in one event loop iteration share one query. No result is cached. */
-function loadSession(db: Database, key: SessionKey): Promise<SessionState | undefined> {
-  let loader = sessionLoaders.get(db);
-  if (!loader) {
-    loader = new DataLoader((keys) => querySessions(db, keys), {
-      cache: false,
-      batchScheduleFn: setImmediate,
-    });
-    sessionLoaders.set(db, loader);
-  }
-  return loader.load(key);
-}
+const querySession = batchQuery<SessionKey, SessionState>({
+  keyColumns: sql`"sessionId" uuid, "clubId" uuid`,
+  buildQuery: () => sql`
+    select received_generation, deletion_requested_at is not null as is_deletion_requested,
+      (select revision from club_memberships join clubs on clubs.id = club_id
+       where club_id = key."clubId" and user_id = users.id and status = 'active')
+    from sessions join users on users.id = user_id
+    where sessions.id = key."sessionId"`,
+});
 
 /** Checks that the session still exists, and returns the user's state at `clubId`. */
 export async function authorizeDevice(
@@ -57,7 +33,7 @@ export async function authorizeDevice(
   bearer: Bearer,
   clubId: string | null = null,
 ): Promise<SessionState> {
-  const session = await loadSession(ctx.db, { sessionId: bearer.sessionId, clubId });
+  const [session] = await querySession(ctx, { sessionId: bearer.sessionId, clubId });
   if (!session) refuse('unauthenticated');
   if (bearer.generation > session.receivedGeneration) {
     // The new tokens arrived, so from now on the old refresh token can only be a stolen copy.

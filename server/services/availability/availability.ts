@@ -18,5 +18,6 @@ function getEmptyGrid(club: ClubSetup, query: GridQuery): Availability {
 export async function getAvailability(ctx: ClubContext, query: GridQuery): Promise<Availability> {
   const grid = getEmptyGrid(ctx.club, query);
   const range = getGridRange(grid);
-  return range ? markRanges(grid, await listClaimedRanges(ctx, range)) : grid;
+  if (!range) return grid;
+  return markRanges(grid, await listClaimedRanges(ctx, { clubId: ctx.club.id, ...range }));
 }

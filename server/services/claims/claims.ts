@@ -1,7 +1,7 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { refuse } from '@splitstep/shared/api/errors';
 import type { ClaimKind } from '@splitstep/shared/api/types';
-import type { EpochRange } from '@splitstep/shared/rules/grid';
+import type { ResourceRanges } from '@splitstep/shared/rules/grid';
 import {
   addHours,
   addMinutes,
@@ -16,6 +16,7 @@ import {
   type Scope,
 } from '../../database/compileQuery';
 import { isAnyOf } from '../../database/expressions';
+import { batchQuery } from '../core/batchQuery';
 import type { ClubContext, Context } from '../core/context';
 import { tellGrids } from '../core/signals';
 import type { Tx } from '../core/transaction';
@@ -54,23 +55,17 @@ export const listClaims = compileQuery((scope: Scope, time: Placeholders<Resourc
 );
 
 // One row for each resource and kind, with numeric times: a day has about 100 claims.
-export const listClaimedRanges = compileQuery(
-  (scope: ClubScope, { start, end }: Placeholders<TimeRange>) =>
-    scope.db
-      .selectFrom('claims')
-      .select([
-        'resourceId',
-        'kind',
-        sql<EpochRange[]>`to_json(array_agg(array[
-          (date_part('epoch', starts_at) * 1000)::bigint,
-          (date_part('epoch', ends_at) * 1000)::bigint]))`.as('ranges'),
-      ])
-      .where('clubId', '=', scope.club.id)
-      .where('endsAt', '>', start)
-      .where('startsAt', '<', end)
-      .where(isActive(scope))
-      .groupBy(['resourceId', 'kind']),
-);
+export const listClaimedRanges = batchQuery<TimeRange & { clubId: string }, ResourceRanges>({
+  keyColumns: sql`"clubId" uuid, start timestamptz, "end" timestamptz`,
+  buildQuery: (scope) => sql`
+    select resource_id, kind, to_json(array_agg(array[
+      (date_part('epoch', starts_at) * 1000)::bigint,
+      (date_part('epoch', ends_at) * 1000)::bigint])) as ranges
+    from claims
+    where club_id = key."clubId" and ends_at > key.start and starts_at < key."end"
+      and ${isActive(scope)}
+    group by resource_id, kind`,
+});
 
 /** A look without a lock, before the transaction: the losers of a rush leave here. */
 export async function assertLooksFree(
