@@ -1,4 +1,4 @@
-import { refuse } from '@splitstep/shared/api/errors';
+import { Refusal, refuse } from '@splitstep/shared/api/errors';
 import { addHours } from '@splitstep/shared/utils/instant';
 import { compileQuery, type Placeholders, type UserScope } from '../../database/compileQuery';
 import type { Context, RetryKey, UserContext } from './context';
@@ -23,7 +23,28 @@ export function transactOnce<C extends UserContext, Reply>(
     const reply = await work(tx);
     if (tx.retry) await insertReply(tx, { ...tx.retry, reply: JSON.stringify(reply) });
     return reply;
+  }).catch(async (error: unknown) => {
+    if (error instanceof Refusal) await storeRefusal(ctx, error);
+    throw error;
   });
+}
+
+interface StoredRefusal {
+  refusal: Pick<Refusal, 'code' | 'details'>;
+}
+
+/** Takes the key, so that a delayed first attempt cannot succeed after its retry was refused. */
+async function storeRefusal(
+  { db, userId, now, retry }: UserContext,
+  { code, details }: Refusal,
+): Promise<void> {
+  if (!retry) return;
+  const reply = JSON.stringify({ refusal: { code, details } } satisfies StoredRefusal);
+  await db
+    .insertInto('storedReplies')
+    .values({ ...retry, userId, reply, createdAt: now })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
 }
 
 /** Asked only after a keyed request has failed, which spares first attempts the look-up. */
@@ -35,8 +56,11 @@ export async function findStoredReply({ db, userId, retry }: UserContext): Promi
     .where('userId', '=', userId)
     .where('key', '=', retry.key)
     .executeTakeFirst();
-  if (stored && stored.fingerprint !== retry.fingerprint) refuse('idempotency_key_reused');
-  return stored?.reply;
+  if (!stored) return undefined;
+  if (stored.fingerprint !== retry.fingerprint) refuse('idempotency_key_reused');
+  const { refusal } = stored.reply as Partial<StoredRefusal>;
+  if (refusal) refuse(refusal.code, refusal.details);
+  return stored.reply;
 }
 
 export async function forgetOldReplies({ db, now }: Context): Promise<void> {

@@ -137,6 +137,20 @@ describe('an Idempotency-Key', () => {
     expect(replies).toMatchObject(Array(3).fill({ checkout: stored[0] }));
   });
 
+  test('keeps a refused move refused when a delayed attempt finds the slot free', async () => {
+    const [member, rival] = await (await createClub(backend)).addMembers(2);
+    const { id, courtId, version } = await member.book();
+    const rivalBooking = await rival.book({ at: '2027-03-03 14:00' });
+    const request = { id, courtId, start: rivalBooking.start, minutes: 60, version };
+    const requestMove = () => member.call('rescheduleBooking', request, { key: 'one' });
+    await expect(requestMove()).rejects.toMatchObject({ code: 'slot_taken' });
+
+    await rival.call('cancelBooking', { id: rivalBooking.id });
+
+    await expect(requestMove()).rejects.toMatchObject({ code: 'slot_taken' });
+    expect(await member.call('getBooking', { id })).toMatchObject({ version });
+  });
+
   test('belongs to one player and one request', async () => {
     const [first, second] = await (await createClub(backend)).addMembers(2);
     const topUp = (member, amount) => member.call('createTopUp', { amount }, { key: 'one' });
