@@ -48,6 +48,8 @@ export async function recordCharge(
     .set({ savedCard: charge.savedCard })
     .where('clubId', '=', tx.club.id)
     .where('userId', '=', tx.userId)
+    // A charge that settles after erasure must not store the card again.
+    .where('status', '=', 'active')
     .execute();
   return insertPayment(tx, checkout, {
     method: 'card',

@@ -3,6 +3,7 @@ import { afterEach, describe, expect, test } from 'vitest';
 import { backendForFile } from '../../../../test/support/backendForFile';
 import { buyPlan, CATALOG, COURT_PLAN } from '../../../../test/support/catalog';
 import { createClub } from '../../../../test/support/club';
+import { eraseAccount } from '../../departures/erasure';
 import { updateSubscription } from '../autoRenew';
 import { renewDueSubscriptions } from '../renewalSweep';
 
@@ -339,4 +340,19 @@ describe('a declined renewal', () => {
     expect(await getSubscription()).toBeUndefined();
     expect(getCardTotals().charged).toEqual([2900]);
   });
+});
+
+test('a renewal charge that settles after erasure does not save the card again', async () => {
+  const { club, member } = await createSubscriber();
+  await runSweepWith(club, chargeThenDisconnect);
+  await eraseAccount(backend.context(), member.id);
+
+  await backend.travel({ minutes: 5 });
+
+  const memberships = await backend.db
+    .selectFrom('clubMemberships')
+    .select('savedCard')
+    .where('userId', '=', member.id)
+    .execute();
+  expect(memberships).toEqual([{ savedCard: null }]);
 });
