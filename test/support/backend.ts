@@ -28,11 +28,8 @@ export async function startBackend(overrides: Partial<ServerOptions> = {}) {
   const clock = createClock(START);
   const processor = createLocalProcessor();
   const push = createRecordingPushSender();
-  const [database, smtp, billing] = await Promise.all([
-    createScratchDatabase(),
-    startSmtpCatcher(),
-    serveProcessor(processor),
-  ]);
+  const [smtp, billing] = await Promise.all([startSmtpCatcher(), serveProcessor(processor)]);
+  const database = await createScratchDatabase();
   const logLines: string[] = [];
   const options: ServerOptions = {
     databaseUrl: database.url,
@@ -62,7 +59,19 @@ export async function startBackend(overrides: Partial<ServerOptions> = {}) {
       },
     };
   }
-  const { url, context } = await addServer();
+
+  async function stopBackend(): Promise<void> {
+    try {
+      await Promise.all([...servers, smtp, billing].map((running) => running.close()));
+    } finally {
+      await database.drop();
+    }
+  }
+
+  const { url, context } = await addServer().catch(async (error: unknown) => {
+    await stopBackend();
+    throw error;
+  });
   const { db } = context();
 
   /** Runs the sweeps, then every waiting job. One that fails is tried again by the next call. */
@@ -105,9 +114,6 @@ export async function startBackend(overrides: Partial<ServerOptions> = {}) {
       const crashes = logLines.splice(0).filter((line) => /"(request|sweep) failed"/.test(line));
       if (crashes.length > 0) throw new Error(crashes.slice(0, 3).join(''));
     },
-    stop: async () => {
-      await Promise.all([...servers, smtp, billing].map((running) => running.close()));
-      await database.drop();
-    },
+    stop: stopBackend,
   };
 }
