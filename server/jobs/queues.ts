@@ -1,12 +1,13 @@
 import { atPresent, type ServerContext } from '../services/core/context';
 import type { Jobs } from '../services/core/jobs';
+import { sendDeletionMail } from '../services/departures/deletionRequests';
 import { pushWorker, sendNoticeMail } from '../services/notifications/delivery';
 import { sendCardRefund } from '../services/payments/refunds';
 
 type Workers = { [Name in keyof Jobs]: (ctx: ServerContext, job: Jobs[Name]) => Promise<void> };
 
 const workers: Workers = {
-  mail: (ctx, mail) => ctx.mailer.send(mail),
+  deletionMail: sendDeletionMail,
   noticeMail: sendNoticeMail,
   push: pushWorker('push'),
   bulkPush: pushWorker('bulkPush'),
@@ -32,7 +33,7 @@ export async function runJobs<Name extends keyof Jobs>(
     jobs.map(async ({ id, data }) => {
       try {
         await workers[name](atPresent(ctx), data);
-        // Deleted and not archived, since a mail job holds an address.
+        // Deleted and not archived, since nothing reads a completed job.
         await ctx.queue.deleteJob(name, id);
       } catch (err) {
         ctx.log.warn({ err, queue: name, job: id }, 'job failed');

@@ -1,5 +1,4 @@
 import { CompiledQuery } from 'kysely';
-import type { Mail } from '../../ports/mailer';
 import type { Tx } from './transaction';
 
 interface PushJob {
@@ -8,7 +7,7 @@ interface PushJob {
 
 /** Work for the outside world, by queue. Every job is retried, so it must be safe to run twice. */
 export interface Jobs {
-  mail: Mail;
+  deletionMail: { userId: string };
   noticeMail: { notificationId: string };
   push: PushJob;
   bulkPush: PushJob;

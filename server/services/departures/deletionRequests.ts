@@ -3,11 +3,13 @@ import type { DeletionEffect, Reply, User } from '@splitstep/shared/api/types';
 import { addHours, type Instant } from '@splitstep/shared/utils/instant';
 import { formatMoney } from '@splitstep/shared/utils/money';
 import { getMe, lockUser } from '../accounts/profile';
-import type { Context, UserContext } from '../core/context';
-import { enqueue } from '../core/jobs';
+import type { Context, ServerContext, UserContext } from '../core/context';
+import { enqueue, type Jobs } from '../core/jobs';
 import { transact } from '../core/transaction';
 import { closeAccount, listDeletionEffects } from './accountClosure';
 import { ERASURE_DELAY_HOURS } from './erasure';
+
+type DeletionRequest = Awaited<ReturnType<typeof listDeletionRequests>>[number];
 
 const getErasureTime = (requestedAt: Instant) => addHours(requestedAt, ERASURE_DELAY_HOURS);
 
@@ -21,11 +23,14 @@ function formatBalances({ club, credit, packs, shares }: DeletionEffect): string
   return balances.map((balance) => `- ${club.name}: ${balance}`);
 }
 
-function formatSupportMail(user: User, erasesAt: Instant, effects: DeletionEffect[]): string {
+function formatSupportMail(
+  { name, email, erasesAt }: DeletionRequest,
+  effects: DeletionEffect[],
+): string {
   const balances = effects.flatMap(formatBalances);
   return [
     'A player has asked for their account to be deleted.',
-    `Name: ${user.name}\nE-mail: ${user.email}`,
+    `Name: ${name}\nE-mail: ${email}`,
     `Their personal data will be erased on ${erasesAt.slice(0, 10)} (UTC), unless they withdraw the request.`,
     balances.length > 0 ? `Left to settle:\n${balances.join('\n')}` : 'Nothing is left to settle.',
   ].join('\n\n');
@@ -41,10 +46,7 @@ export function requestDeletion(ctx: UserContext): Promise<Reply<'requestDeletio
     const user = await lockUser(tx, tx.userId);
     await closeAccount(tx, user.id);
     if (user.deletionRequestedAt === null) {
-      const effects = await listDeletionEffects(tx, user.id);
-      const text = formatSupportMail(user, getErasureTime(tx.now), effects);
-      const subject = 'Splitstep account deletion request';
-      await enqueue(tx, 'mail', [{ to: tx.supportEmail, subject, text }]);
+      await enqueue(tx, 'deletionMail', [{ userId: user.id }]);
     }
     return {};
   });
@@ -73,4 +75,19 @@ export async function listDeletionRequests({ db }: Context) {
     .orderBy('deletionRequestedAt')
     .execute();
   return requests.map((request) => ({ ...request, erasesAt: getErasureTime(request.requestedAt) }));
+}
+
+/** The job holds only `userId`, so that erasure leaves no name or address in the queue. */
+export async function sendDeletionMail(
+  ctx: ServerContext,
+  { userId }: Jobs['deletionMail'],
+): Promise<void> {
+  const pendingRequests = await listDeletionRequests(ctx);
+  const request = pendingRequests.find((pending) => pending.userId === userId);
+  if (!request) return;
+  await ctx.mailer.send({
+    to: ctx.supportEmail,
+    subject: 'Splitstep account deletion request',
+    text: formatSupportMail(request, await listDeletionEffects(ctx, userId)),
+  });
 }

@@ -268,6 +268,14 @@ describe('erasure', () => {
     expect(await findStoredPersonalData()).toEqual([]);
   });
 
+  test('leaves no address in a support mail that is still queued', async () => {
+    await ana.call('requestDeletion');
+
+    await eraseAccount(backend.context(), ana.id);
+
+    expect(JSON.stringify(await snapshotTables(backend.db, 'pgboss'))).not.toContain(ana.email);
+  });
+
   test('stops friends from paying a share to the erased owner', async () => {
     const { id, end } = await ana.book({ guestIds: [ben.id] });
     await ana.call('splitCost', { id, ways: 2 });
