@@ -57,7 +57,7 @@ export function createApi(server: ServerContext, throttle: Throttle): Express {
     helmet(),
     // Any origin may call: a bearer token, unlike a cookie, is never sent on a page's behalf.
     cors({ exposedHeaders: SERVER_TIME_HEADER, maxAge: 7200 }),
-    compression({ threshold: COMPRESSION_THRESHOLD_BYTES }),
+    compression({ threshold: COMPRESSION_THRESHOLD_BYTES, level: 1 }),
     (_request, response, next) => {
       response
         .setHeader(SERVER_TIME_HEADER, server.clock.now())

@@ -1,6 +1,8 @@
+import { sql } from 'kysely';
 import { Refusal, refuse } from '@splitstep/shared/api/errors';
 import { addHours } from '@splitstep/shared/utils/instant';
 import { compileQuery, type Placeholders, type UserScope } from '../../database/compileQuery';
+import { batchQuery } from './batchQuery';
 import type { Context, RetryKey, UserContext } from './context';
 import { transact, type Tx } from './transaction';
 
@@ -47,15 +49,21 @@ async function storeRefusal(
     .execute();
 }
 
-/** Asked only after a keyed request has failed, which spares first attempts the look-up. */
-export async function findStoredReply({ db, userId, retry }: UserContext): Promise<unknown> {
+const queryStoredReply = batchQuery<
+  { userId: string; key: string },
+  { fingerprint: string; reply: unknown }
+>({
+  keyColumns: sql`"userId" uuid, key text`,
+  buildQuery: () => sql`
+    select fingerprint, reply from stored_replies
+    where user_id = key."userId" and stored_replies.key = key.key`,
+});
+
+/** Called only after a keyed request has failed, so that a success costs no lookup. */
+export async function findStoredReply(ctx: UserContext): Promise<unknown> {
+  const { userId, retry } = ctx;
   if (!retry) return undefined;
-  const stored = await db
-    .selectFrom('storedReplies')
-    .select(['fingerprint', 'reply'])
-    .where('userId', '=', userId)
-    .where('key', '=', retry.key)
-    .executeTakeFirst();
+  const [stored] = await queryStoredReply(ctx, { userId, key: retry.key });
   if (!stored) return undefined;
   if (stored.fingerprint !== retry.fingerprint) refuse('idempotency_key_reused');
   const { refusal } = stored.reply as Partial<StoredRefusal>;

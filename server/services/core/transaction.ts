@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { DatabaseError } from 'pg';
+import type { Operand } from '../../database/compileQuery';
 import type { Context } from './context';
 import { sendSignals, type Signalling } from './signals';
 
@@ -33,6 +34,6 @@ export async function transact<C extends Context, Result>(
  * Makes transactions on one booking, program, order or subscription take turns, those that pay or
  * refund it included. Locks are taken in this order: subject, member, then resources or stock.
  */
-export async function lockSubject(tx: Tx, subjectId: string): Promise<void> {
+export async function lockSubject(tx: Tx, subjectId: Operand<string>): Promise<void> {
   await sql`select pg_advisory_xact_lock(uuid_hash_extended(${subjectId}, 0))`.execute(tx.db);
 }

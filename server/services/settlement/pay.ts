@@ -4,7 +4,7 @@ import type { PaymentGateway } from '../../ports/paymentGateway';
 import { loadClub } from '../clubs/setup';
 import type { Context, PlayerContext, UserContext } from '../core/context';
 import { describeCheckout, selectCheckouts, type StoredCheckout } from '../payments/checkouts';
-import { settleCharge, settleFromWallet } from './settle';
+import { settleCharge, settleFromWallet, type Settlement } from './settle';
 import { findOwnCheckout } from './withCheckout';
 
 async function askProcessor<Answer>(
@@ -35,18 +35,18 @@ export async function announceCheckout(
   return { productId: id };
 }
 
-async function payByCard(
-  ctx: PlayerContext,
-  checkout: StoredCheckout,
-  receipt = '',
-): Promise<Payment> {
+async function payByCard(ctx: PlayerContext, input: Input<'payCheckout'>): Promise<Settlement> {
+  const { id, receipt = '' } = input;
+  const checkout = await findOwnCheckout(ctx, id);
+  if (checkout.amount === 0) return settleFromWallet(ctx, checkout, input);
+
   const charge = await askProcessor(ctx, (gateway) => gateway.verify(receipt));
   if (charge?.productId !== checkout.id) refuse('receipt_not_valid');
   const payment = await settleCharge(ctx, checkout, charge);
   if (payment.refunds.some((refund) => refund.reason === 'unfulfilled')) {
     refuse('payment_refunded', { amount: payment.amount });
   }
-  return payment;
+  return { checkout, payment };
 }
 
 /** Safe to repeat with or without a key: a checkout is paid once. */
@@ -54,11 +54,10 @@ export async function payCheckout(
   ctx: PlayerContext,
   input: Input<'payCheckout'>,
 ): Promise<Reply<'payCheckout'>> {
-  const checkout = await findOwnCheckout(ctx, input.id);
-  const payment =
-    input.method === 'card' && checkout.amount > 0
-      ? await payByCard(ctx, checkout, input.receipt)
-      : await settleFromWallet(ctx, checkout, input);
+  const { checkout, payment } =
+    input.method === 'card'
+      ? await payByCard(ctx, input)
+      : await settleFromWallet(ctx, { id: input.id, userId: ctx.userId }, input);
   return { checkout: describeCheckout({ ...checkout, status: 'paid' }), payment };
 }
 

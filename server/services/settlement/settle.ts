@@ -11,7 +11,12 @@ import { issueRefunds } from '../payments/refunds';
 import { payFromWallet, recordCharge } from '../payments/takePayment';
 import { releaseIfOpen } from './release';
 import { sellers } from './sellers';
-import { withCheckout } from './withCheckout';
+import { withCheckout, type CheckoutKey } from './withCheckout';
+
+export interface Settlement {
+  checkout: StoredCheckout;
+  payment: Payment;
+}
 
 /** Records the money, then grants what it bought. */
 async function sell(
@@ -28,17 +33,19 @@ async function sell(
 /** Paying a paid checkout again takes nothing, and returns the payment that it had. */
 export function settleFromWallet(
   ctx: ClubContext,
-  unlocked: StoredCheckout,
+  key: CheckoutKey,
   choice: PaymentChoice,
-): Promise<Payment> {
-  return withCheckout(ctx, unlocked, (tx, checkout) =>
-    checkout.status === 'paid'
-      ? selectPayments(tx)
-          .where('checkoutId', '=', checkout.id)
-          .orderBy('payments.seq')
-          .executeTakeFirstOrThrow()
-      : sell(tx, checkout, () => payFromWallet(tx, checkout, choice)),
-  );
+): Promise<Settlement> {
+  return withCheckout(ctx, key, async (tx, checkout) => {
+    const payment =
+      checkout.status === 'paid'
+        ? await selectPayments(tx)
+            .where('checkoutId', '=', checkout.id)
+            .orderBy('payments.seq')
+            .executeTakeFirstOrThrow()
+        : await sell(tx, checkout, () => payFromWallet(tx, checkout, choice));
+    return { checkout, payment };
+  });
 }
 
 async function giveBack(
