@@ -72,6 +72,23 @@ test('a declined card shows the reason and keeps the hold for a retry', async ({
   expect(backend.processor.books(club.id).charged).toEqual([4000]);
 });
 
+test('a restart releases an unpaid hold', async ({ backend, openApp }) => {
+  const club = await createClub(backend);
+  const page = await openApp(await club.addMember(), { path: '/book' });
+  backend.processor.declineNext('Insufficient funds');
+  await getOpenSlot(page, 'Padel 1, 10:00 AM').click();
+  await getButton(page, 'Confirm · $40.00').click();
+  await expect(page.getByRole('alert')).toContainText('Card declined');
+
+  const releaseResponse = page.waitForResponse(/\/release$/);
+  await page.reload();
+  await releaseResponse;
+
+  await getOpenSlot(page, 'Padel 1, 10:00 AM').click();
+  await getButton(page, 'Confirm · $40.00').click();
+  await expect(getConfirmationHeading(page)).toBeVisible();
+});
+
 test('an open sheet shows "Slot just taken" and keeps its time and duration', async ({
   backend,
   openApp,
