@@ -66,7 +66,7 @@ export const errors = {
   order_closed: 'That order has already been collected or refunded.',
 
   enrollment_closed: 'Enrollment has closed.',
-  already_enrolled: 'You already have a place or are on the waitlist.',
+  already_enrolled: 'You already have a spot or are on the waitlist.',
   offer_not_open: 'This offer is no longer open.',
   enrollment_not_active: "You're no longer in this program.",
   unknown_program: 'This club has no program with the key {{key}}.',

@@ -36,7 +36,7 @@ export const notices = {
     },
     waitlistOffer: {
       title: 'A spot opened for you',
-      body: 'Your place in {{what}} is held until {{when}}.',
+      body: 'Your spot in {{what}} is held until {{when}}.',
     },
     offerExpired: {
       title: 'Your offer expired',

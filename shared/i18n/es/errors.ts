@@ -4,7 +4,7 @@ import type { Translation } from '../translation';
 export const errors: Translation<typeof english> = {
   invalid_input: 'Revisa {{field}}: {{problem}}',
   unauthenticated: 'Vuelve a iniciar sesión para continuar.',
-  not_a_member: 'No eres miembro de este club.',
+  not_a_member: 'No eres socio de este club.',
   not_found: 'No lo hemos encontrado.',
   too_large: 'La solicitud es demasiado grande.',
   idempotency_key_reused: 'Esa clave de reintento es de otra solicitud.',
@@ -41,7 +41,7 @@ export const errors: Translation<typeof english> = {
     'Norma del club: las reservas se pueden cambiar hasta {{hours}} h antes del inicio.',
   stale_version: 'Esta reserva acaba de cambiar. Revísala y vuelve a probar.',
 
-  guest_not_a_member: 'Tus amigos deben ser miembros de este club.',
+  guest_not_a_member: 'Tus amigos deben ser socios de este club.',
   booking_full: 'No caben más jugadores.',
   cannot_split: 'Solo se divide una pista pagada con tarjeta o saldo, entre quienes caben en ella.',
   share_paid: 'Un amigo ya ha pagado su parte, así que no se puede cambiar.',

@@ -74,6 +74,6 @@ export const notices: Translation<typeof english> = {
       title: 'Pago con tarjeta reembolsado',
       body: 'Ya no podíamos completar la compra.',
     },
-    memberOffer: { title: 'Oferta para miembros', body: '{{what}}' },
+    memberOffer: { title: 'Oferta para socios', body: '{{what}}' },
   },
 };

@@ -4,7 +4,7 @@ export const book = {
   sport: 'Sport',
   segments: { court: 'Courts', lesson: 'Lessons', ballMachine: 'Ball machine' },
   noCourts: "This club hasn't published courts yet",
-  noCourtsHint: 'Open times will appear here as soon as it does.',
+  noCourtsHint: 'You can book as soon as it does.',
   noMachine: 'No court has a ball machine yet',
   askAtDesk: "Ask at the club's desk.",
   closedDay: 'The club is closed on this day',

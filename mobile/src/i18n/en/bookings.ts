@@ -10,6 +10,7 @@ export const bookings = {
   noPast: 'No past bookings yet',
   noPastHint: 'Games you have played or cancelled appear here.',
   bookCourt: 'Book a court',
+  bookAgain: 'Book again',
   notFound: "This booking isn't available",
   notFoundHint: 'You are no longer on it, or it belongs to another club.',
   status: {

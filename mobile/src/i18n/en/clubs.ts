@@ -26,7 +26,7 @@ export const clubs = {
     hoursToday: "Today's opening hours",
     allDay: 'Open 24 hours',
     closed: 'Closed',
-    zone: "All times are the club's ({{zone}}).",
+    zone: 'All times are local to the club ({{zone}} time).',
     contact: 'Contact',
     call: 'Call the desk',
     write: 'Write to the club',

@@ -4,5 +4,6 @@ export const home = {
   inProgress: 'On court now',
   credit: '{{amount}} credit',
   alsoComingUp: 'Also coming up',
+  nextOpenCourt: 'Next open court',
   playAgain: { title: 'Play again', usual: 'your usual', soonest: 'soonest' },
 };

@@ -1,5 +1,6 @@
 export const me = {
   atClub: 'At {{club}}',
+  editDetails: 'Edit your details',
   account: 'Account',
   profile: {
     title: 'Profile',

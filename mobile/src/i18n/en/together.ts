@@ -40,7 +40,7 @@ export const together = {
   leave: {
     action: 'Leave game',
     title: 'Leave this game?',
-    message: "Your place goes free, and we'll tell {{name}}.",
+    message: "Your spot opens up, and we'll tell {{name}}.",
     stay: 'Stay in',
     done: 'You have left the game',
   },
@@ -81,7 +81,7 @@ export const together = {
     join: 'Join',
     joinNamed: "Join {{name}}'s game",
     publish: 'Open to the club',
-    publishSummary: 'Let members take your spare places',
+    publishSummary: 'Let members take your open spots',
     published: 'Open game',
     level: 'Level',
     note: 'Note (optional)',

@@ -7,7 +7,7 @@ export const book: Translation<typeof english> = {
   sport: 'Deporte',
   segments: { court: 'Pistas', lesson: 'Clases', ballMachine: 'Lanzapelotas' },
   noCourts: 'Este club aún no ha publicado sus pistas',
-  noCourtsHint: 'Los horarios libres aparecerán aquí en cuanto lo haga.',
+  noCourtsHint: 'Podrás reservar en cuanto lo haga.',
   noMachine: 'Ninguna pista tiene lanzapelotas todavía',
   askAtDesk: 'Pregunta en la recepción del club.',
   closedDay: 'El club cierra este día',

@@ -9,10 +9,11 @@ export const bookings: Translation<typeof english> = {
   all: 'Todas las reservas',
   allSummary: 'Próximas y pasadas',
   seeAll: 'Ver todas las reservas',
-  noUpcoming: 'No tienes partidos próximos: reserva una pista',
+  noUpcoming: 'Nada a la vista: reserva una pista',
   noPast: 'Aún no hay reservas pasadas',
   noPastHint: 'Aquí aparecen los partidos que has jugado o cancelado.',
   bookCourt: 'Reservar pista',
+  bookAgain: 'Volver a reservar',
   notFound: 'Esta reserva no está disponible',
   notFoundHint: 'Ya no formas parte de ella o es de otro club.',
   status: {

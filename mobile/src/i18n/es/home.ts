@@ -7,5 +7,6 @@ export const home: Translation<typeof english> = {
   inProgress: 'En pista ahora',
   credit: '{{amount}} de saldo',
   alsoComingUp: 'Más adelante',
+  nextOpenCourt: 'Próxima pista libre',
   playAgain: { title: 'Vuelve a jugar', usual: 'tu habitual', soonest: 'lo antes posible' },
 };

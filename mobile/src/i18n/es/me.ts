@@ -3,6 +3,7 @@ import type { me as english } from '../en/me';
 
 export const me: Translation<typeof english> = {
   atClub: 'En {{club}}',
+  editDetails: 'Editar tus datos',
   account: 'Cuenta',
   profile: {
     title: 'Perfil',

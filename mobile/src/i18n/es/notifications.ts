@@ -18,7 +18,7 @@ export const notifications: Translation<typeof english> = {
     heading: 'Quiero recibir',
     reminders: { title: 'Recordatorios', description: '24 horas y 2 horas antes de jugar' },
     waitlist: { title: 'Lista de espera', description: 'Cuando haya plaza o pista para ti' },
-    offers: { title: 'Ofertas', description: 'Ofertas para miembros de tus clubes' },
+    offers: { title: 'Ofertas', description: 'Ofertas para socios de tus clubes' },
     footnote:
       'Las invitaciones y los cambios en tus reservas o pagos se envían siempre. Todo llega también a tu buzón.',
   },
@@ -33,7 +33,7 @@ export const notifications: Translation<typeof english> = {
   reminders: { title: 'Recordatorios', manage: 'Gestionar', startsIn: 'Juegas en {{duration}}' },
   announcements: {
     title: 'Novedades del club',
-    kinds: { news: 'Noticia', offer: 'Oferta para miembros' },
+    kinds: { news: 'Noticia', offer: 'Oferta para socios' },
     missingTitle: 'Esta publicación no está disponible',
     missingMessage: 'Las últimas noticias y ofertas del club están en Inicio.',
   },

@@ -8,6 +8,9 @@ export const status: Translation<typeof english> = {
   reconnecting: 'Reconectando…',
   offlineTitle: 'No tienes conexión',
   offlineMessage: 'Se cargará en cuanto vuelvas a tener conexión.',
+  notFoundTitle: 'No está disponible',
+  notFoundMessage: 'Se ha eliminado o pertenece a otro club.',
+  goHome: 'Ir a Inicio',
   unreachable: 'No se puede contactar con el servidor. Revisa tu conexión.',
   unexpected: 'No ha funcionado. Inténtalo de nuevo.',
 };

@@ -36,7 +36,7 @@ test('a push reaches each device once, with the club name and a link', async () 
 
   const expectedPush = {
     title: 'A spot opened for you · Harbor Racket Club',
-    body: 'Your place in Third-shot clinic is held until Mon, Mar 1, 9:00 PM.',
+    body: 'Your spot in Third-shot clinic is held until Mon, Mar 1, 9:00 PM.',
     data: { kind: 'waitlistOffer', clubId: club.id, subjectId: clinic.id },
   };
   expect(backend.push.sentTo(phoneToken)).toMatchObject([expectedPush]);
