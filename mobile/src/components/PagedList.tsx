@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useTheme } from '../constants/theme';
 import { Button } from './Button';
 import { useRefreshControl } from './useRefreshControl';
@@ -12,8 +12,7 @@ interface PagedListProps<Item> {
   renderRow: (item: Item) => ReactNode;
   /** An infinite query fits as it is. */
   paging: { hasNextPage: boolean; isFetchingNextPage: boolean; fetchNextPage: () => unknown };
-  header?: ReactNode;
-  empty?: ReactElement;
+  empty: ReactElement;
   onRefresh?: () => Promise<unknown>;
 }
 
@@ -22,7 +21,6 @@ export function PagedList<Item extends { id: string }>({
   items,
   renderRow,
   paging,
-  header,
   empty,
   onRefresh,
 }: PagedListProps<Item>) {
@@ -32,6 +30,17 @@ export function PagedList<Item extends { id: string }>({
   const loadMore = () => {
     if (paging.hasNextPage && !paging.isFetchingNextPage) paging.fetchNextPage();
   };
+  if (items.length === 0) {
+    return (
+      <ScrollView
+        tabIndex={0}
+        refreshControl={refreshControl}
+        contentContainerStyle={tw`grow px-4`}
+      >
+        {empty}
+      </ScrollView>
+    );
+  }
   return (
     <FlashList
       tabIndex={0}
@@ -50,8 +59,6 @@ export function PagedList<Item extends { id: string }>({
           {renderRow(item)}
         </View>
       )}
-      ListHeaderComponent={header ? <View style={tw`gap-4 pb-3.5`}>{header}</View> : null}
-      ListEmptyComponent={empty}
       ListFooterComponent={
         paging.hasNextPage ? (
           <Button

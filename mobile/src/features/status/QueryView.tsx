@@ -1,18 +1,21 @@
 import type { FetchStatus } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isRefusal } from '../../api/failure';
 import { describeFailure } from '../../api/failureMessage';
 import { probeServer } from '../../api/reachability';
+import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { ListSkeleton } from '../../components/Skeleton';
 import { useIsOffline } from '../../hooks/connection';
+import { refreshScreen } from './refreshScreen';
 
 interface QueryViewProps<Data> {
   query: {
     data: Data | undefined;
     error: Error | null;
     fetchStatus: FetchStatus;
-    refetch: () => unknown;
   };
   /** Shaped like the content. A list of rows unless given. */
   skeleton?: ReactNode;
@@ -44,10 +47,23 @@ export function QueryView<Data>({
     );
   }
   if (!query.error || query.fetchStatus === 'fetching') return skeleton;
+  if (isRefusal(query.error, 'not_found')) {
+    const homeAction = { label: t('status.goHome'), onPress: () => router.dismissTo('/') };
+    return (
+      <EmptyState
+        icon="search"
+        title={t('status.notFoundTitle')}
+        message={t('status.notFoundMessage')}
+        action={compact ? undefined : homeAction}
+        compact={compact}
+      />
+    );
+  }
+  // Retries every active query, because the screen's other sections render nothing when they fail.
   return (
     <ErrorState
       message={describeFailure(query.error)}
-      onRetry={() => void query.refetch()}
+      onRetry={() => void refreshScreen()}
       compact={compact}
     />
   );

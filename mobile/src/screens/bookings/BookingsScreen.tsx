@@ -31,18 +31,15 @@ function BookingList({ query, empty }: BookingListProps) {
   );
   return (
     <QueryView query={query} skeleton={skeleton}>
-      {(bookings) =>
-        bookings.length === 0 ? (
-          empty
-        ) : (
-          <PagedList
-            items={bookings}
-            paging={query}
-            renderRow={(booking) => <BookingRow booking={booking} />}
-            onRefresh={refreshScreen}
-          />
-        )
-      }
+      {(bookings) => (
+        <PagedList
+          items={bookings}
+          paging={query}
+          renderRow={(booking) => <BookingRow booking={booking} />}
+          empty={empty}
+          onRefresh={refreshScreen}
+        />
+      )}
     </QueryView>
   );
 }

@@ -42,31 +42,30 @@ export function InboxScreen() {
   }
 
   return (
-    <Screen title={t('notifications.inbox.title')} scroll={!query.data?.length}>
+    <Screen title={t('notifications.inbox.title')} scroll={!query.data}>
       <Stack.Screen options={headerOptions} />
       <QueryView query={query} skeleton={<ListSkeleton rows={6} />}>
-        {(notifications) =>
-          notifications.length > 0 ? (
-            <PagedList
-              items={notifications}
-              paging={query}
-              onRefresh={refreshScreen}
-              renderRow={(notification) => (
-                <NotificationRow
-                  notification={notification}
-                  isNew={newIds.includes(notification.id)}
-                  onPress={() => openNotification(notification)}
-                />
-              )}
-            />
-          ) : (
-            <EmptyState
-              icon="notifications-outline"
-              title={t('notifications.inbox.emptyTitle')}
-              message={t('notifications.inbox.emptyMessage')}
-            />
-          )
-        }
+        {(notifications) => (
+          <PagedList
+            items={notifications}
+            paging={query}
+            onRefresh={refreshScreen}
+            renderRow={(notification) => (
+              <NotificationRow
+                notification={notification}
+                isNew={newIds.includes(notification.id)}
+                onPress={() => openNotification(notification)}
+              />
+            )}
+            empty={
+              <EmptyState
+                icon="notifications-outline"
+                title={t('notifications.inbox.emptyTitle')}
+                message={t('notifications.inbox.emptyMessage')}
+              />
+            }
+          />
+        )}
       </QueryView>
     </Screen>
   );
