@@ -4,6 +4,7 @@ import { useTheme, type ColorName } from '../constants/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { MAX_PINNED_FONT_SCALE } from './useFontScale';
 
 const variants = {
   primary: { face: 'bg-primary', ink: 'onPrimary' },
@@ -71,6 +72,7 @@ export function Button({
           weight="semibold"
           color={ink}
           center
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
           style={tw`shrink`}
         >
           {label}

@@ -72,7 +72,7 @@ export function InputBox({
           onBlur?.(event);
         }}
         style={[
-          tw.style(clsx('min-w-0 flex-1 p-3', input.multiline ? 'min-h-20' : 'min-h-12')),
+          tw`min-h-12 min-w-0 flex-1 p-3`,
           {
             fontFamily: fonts.regular,
             fontSize: 16,
@@ -80,7 +80,6 @@ export function InputBox({
             outlineStyle: 'solid',
             outlineWidth: 0,
           },
-          input.multiline && { verticalAlign: 'top' },
           style,
         ]}
         {...input}

@@ -4,6 +4,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { tones, type Tone } from './tones';
 import { useAnnouncement } from './useAnnouncement';
+import { MAX_PINNED_FONT_SCALE } from './useFontScale';
 
 interface NoticeProps {
   message: string;
@@ -27,7 +28,12 @@ export function Notice({ message, tone = 'neutral', icon }: NoticeProps) {
           color={ink}
         />
       </View>
-      <Text variant="caption" color={ink} style={tw`flex-1`}>
+      <Text
+        variant="caption"
+        color={ink}
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+        style={tw`flex-1`}
+      >
         {message}
       </Text>
     </View>

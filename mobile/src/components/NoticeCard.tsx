@@ -8,6 +8,7 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { tones, type Tone } from './tones';
 import { useAnnouncement } from './useAnnouncement';
+import { WrappingRow } from './WrappingRow';
 
 interface NoticeCardProps {
   title: string;
@@ -43,15 +44,18 @@ export function NoticeCard({
       )}
     >
       <Icon name={icon} size={22} color={ink} />
-      <View style={tw`flex-1`}>
+      <WrappingRow
+        trailing={action && <Button size="small" {...action} />}
+        minTextWidth={120}
+        style={tw`flex-1`}
+      >
         <Text variant="label">{title}</Text>
         {!!message && (
           <Text variant="caption" color="muted">
             {message}
           </Text>
         )}
-      </View>
-      {action && <Button size="small" style={tw`max-w-2/5`} {...action} />}
+      </WrappingRow>
       {onDismiss && (
         <View style={tw`-m-3`}>
           <IconButton

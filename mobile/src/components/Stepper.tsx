@@ -37,7 +37,13 @@ export function Stepper({
         disabled={disabled || value <= min}
         onPress={() => onChange(value - 1)}
       />
-      <Text variant="heading" center tabular aria-live="polite" style={tw`min-w-6`}>
+      <Text
+        variant="heading"
+        center
+        tabular
+        aria-live="polite"
+        style={valueLabel ? tw`min-w-20` : tw`min-w-6`}
+      >
         {valueLabel ?? value}
       </Text>
       <IconButton

@@ -11,6 +11,7 @@ import { ListSkeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useTheme } from '../../constants/theme';
 import { BookingSummary } from '../../features/booking/BookingSummary';
+import { formatAmountPaid } from '../../features/receipt/formatAmountPaid';
 import { QueryView } from '../../features/status/QueryView';
 import { Screen } from '../../features/status/Screen';
 import { useBooking } from '../../hooks/bookings';
@@ -26,11 +27,6 @@ function Confirmation({ booking }: { booking: Booking }) {
   const format = useFormat();
   const now = useNow();
   const { start, terms, paidWith, price } = booking;
-
-  function formatAmountPaid() {
-    if (paidWith === 'pack') return t('pay.oneSession');
-    return paidWith === 'membership' ? t('pay.included') : format.money(price);
-  }
 
   return (
     <>
@@ -51,7 +47,7 @@ function Confirmation({ booking }: { booking: Booking }) {
           <ListRow
             icon="receipt-outline"
             title={t(`bookings.confirmation.paidWith.${paidWith}`)}
-            trailing={formatAmountPaid()}
+            trailing={formatAmountPaid({ method: paidWith, amount: price }, format)}
           />
         )}
         <CalendarRow booking={booking} />

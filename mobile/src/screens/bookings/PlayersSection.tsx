@@ -31,17 +31,21 @@ export function PlayersSection({ booking }: { booking: Booking }) {
   function renderGuest(guest: BookingGuest) {
     const { userId, name, status, sharePaid } = guest;
     const isShareDue = isChangeable && owesShare(booking, userId);
+    const showsStatus = booking.status === 'confirmed' || status === 'declined';
     const isRemovable = canManage && status !== 'declined' && !sharePaid;
     return (
       <ListRow
         key={userId}
         leading={<Avatar name={name} size={36} />}
         title={formatName(userId, name)}
-        subtitle={dotted(t(`together.players.${status}`), isShareDue && t('together.split.due'))}
+        subtitle={dotted(
+          showsStatus && t(`together.players.${status}`),
+          isShareDue && t('together.split.due'),
+        )}
         trailing={sharePaid && <Badge label={t('together.split.paid')} />}
         action={
           isRemovable && (
-            <View style={tw`-mr-3`}>
+            <View style={tw`-my-2 -mr-3`}>
               <IconButton
                 icon="close"
                 size={20}

@@ -67,7 +67,7 @@ export function ProgramCard({ program, onPress }: ProgramCardProps) {
         <Text variant="caption" color="muted">
           {availability}
         </Text>
-        <Text variant="heading" style={tw`ml-auto`}>
+        <Text variant="heading" style={tw`ml-auto text-right`}>
           {remainingSessions && (
             <Text variant="caption" color="muted">{`${remainingSessions} · `}</Text>
           )}

@@ -11,7 +11,7 @@ const MAX_FONT_SCALE = 1.3;
 
 const COLUMNS = [
   { field: 'rank', layout: 'min-w-6.5', weight: 'regular' },
-  { field: 'participantName', layout: 'flex-1', weight: 'semibold' },
+  { field: 'participantName', layout: 'min-w-0 flex-1', weight: 'semibold' },
   { field: 'played', layout: 'min-w-[11%] text-right', weight: 'regular' },
   { field: 'won', layout: 'min-w-[11%] text-right', weight: 'regular' },
   { field: 'lost', layout: 'min-w-[11%] text-right', weight: 'regular' },

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { tones, type Tone } from '../../components/tones';
+import { MAX_PINNED_FONT_SCALE } from '../../components/useFontScale';
 import { useTheme } from '../../constants/theme';
 
 interface StatusPanelProps {
@@ -23,7 +24,14 @@ export function StatusPanel({ label, icon, tone }: StatusPanelProps) {
       )}
     >
       <Icon name={icon} size={19} color={ink} />
-      <Text variant="heading" weight="semibold" color={ink} center style={tw`shrink`}>
+      <Text
+        variant="heading"
+        weight="semibold"
+        color={ink}
+        center
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+        style={tw`shrink`}
+      >
         {label}
       </Text>
     </View>

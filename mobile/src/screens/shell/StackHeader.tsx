@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
+import { MAX_PINNED_FONT_SCALE } from '../../components/useFontScale';
 import { useTheme } from '../../constants/theme';
 import { useStage } from '../../hooks/account';
 import { HeaderBar } from './HeaderBar';
@@ -28,7 +29,13 @@ export function StackHeader({ options, back, route, navigation }: NativeStackHea
       )}
       <View style={tw`flex-1 pr-2`}>
         {!!options.title && (
-          <Text variant="subtitle" color="onShell" role="heading" numberOfLines={1}>
+          <Text
+            variant="subtitle"
+            color="onShell"
+            role="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+          >
             {options.title}
           </Text>
         )}

@@ -31,8 +31,8 @@ export function CartRow({ line, isShort, onChange }: CartRowProps) {
       <View style={tw`flex-1 gap-2`}>
         <View>
           <Text variant="label">{name}</Text>
-          <View style={tw`flex-row items-center gap-2`}>
-            <Text variant="caption" color="muted" style={tw`flex-1`}>
+          <View style={tw`flex-row flex-wrap items-center justify-between gap-x-2`}>
+            <Text variant="caption" color="muted" style={tw`shrink`}>
               {label}
             </Text>
             {stock !== null && <Text variant="label">{format.money(price * qty)}</Text>}

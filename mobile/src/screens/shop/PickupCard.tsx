@@ -6,6 +6,8 @@ import { Text } from '../../components/Text';
 import { useTheme } from '../../constants/theme';
 
 const STEPS: Order['status'][] = ['paid', 'ready', 'collected'];
+/** Each label has a third of the card's width. */
+const MAX_STEP_FONT_SCALE = 1.3;
 
 function Progress({ status }: Pick<Order, 'status'>) {
   const { t } = useTranslation();
@@ -27,6 +29,7 @@ function Progress({ status }: Pick<Order, 'status'>) {
           />
           <Text
             variant="caption"
+            maxFontSizeMultiplier={MAX_STEP_FONT_SCALE}
             weight={step === status ? 'bold' : 'regular'}
             color={step === status ? 'onShell' : 'onShellMuted'}
           >

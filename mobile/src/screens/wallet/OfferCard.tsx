@@ -13,7 +13,7 @@ interface OfferCardProps {
   badge: { label: string; tone?: Tone };
   name: string;
   price: string;
-  /** Under the price, such as "a month". */
+  /** After the price, such as "a month". */
   priceNote: string;
   points: string[];
   action?: Action;
@@ -35,18 +35,16 @@ export function OfferCard({
   return (
     <ListCard>
       <View style={tw`gap-3.5 p-4`}>
-        <View style={tw`flex-row gap-3`}>
-          <View style={tw`flex-1 gap-1.5`}>
-            <Badge {...badge} />
-            <Text variant="subtitle" role="heading">
+        <View style={tw`gap-1`}>
+          <View style={tw`flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1`}>
+            <Text variant="subtitle" role="heading" style={tw`shrink`}>
               {name}
             </Text>
+            <Badge {...badge} />
           </View>
-          <View style={tw`max-w-1/2 items-end`}>
-            <Text variant="title">{price}</Text>
-            <Text variant="caption" color="muted" style={tw`text-right`}>
-              {priceNote}
-            </Text>
+          <View style={tw`flex-row flex-wrap items-baseline gap-x-2`}>
+            <Text variant="hero">{price}</Text>
+            <Text color="muted">{priceNote}</Text>
           </View>
         </View>
         {points.length > 0 && (

@@ -6,6 +6,7 @@ import type { IconName } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { useTheme } from '../../constants/theme';
+import { formatAmountPaid } from '../../features/receipt/formatAmountPaid';
 import { useFormat } from '../../hooks/format';
 import { useShortDate } from '../../hooks/shortDate';
 import { dotted, spoken } from '../../utils/text';
@@ -26,7 +27,7 @@ export function PaymentRow({ payment, onPress }: { payment: Payment; onPress: ()
   const { method, amount, status, refunds } = payment;
   const title = usePurchaseWords().title(payment.purchase);
   const subtitle = dotted(shortDate(payment.createdAt), t(`wallet.receipt.methods.${method}`));
-  const paid = method === 'pack' ? t('pay.oneSession') : format.money(amount);
+  const paid = formatAmountPaid(payment, format);
   const returned =
     status === 'refunded'
       ? t('wallet.payments.refunded')
@@ -41,7 +42,7 @@ export function PaymentRow({ payment, onPress }: { payment: Payment; onPress: ()
       onPress={onPress}
       chevron={false}
       trailing={
-        <View style={tw`max-w-2/5 items-end`}>
+        <View style={tw`ml-auto max-w-full items-end`}>
           <Text variant="label">{paid}</Text>
           {!!returned && (
             <Text variant="caption" color="primary" style={tw`text-right`}>
