@@ -15,7 +15,9 @@ import { useFormat } from '../../hooks/format';
 import { formatBookingSummary, formatDayAndTime } from '../../utils/bookingText';
 import { describeCancelPolicy } from '../../utils/cancelPolicy';
 import { firstName } from '../../utils/text';
+import { BookAgainButton } from './BookAgainButton';
 import { CalendarRow } from './CalendarRow';
+import { CancelledCard } from './CancelledCard';
 import { GuestActions } from './GuestActions';
 import { OwnerActions } from './OwnerActions';
 import { PlayersSection } from './PlayersSection';
@@ -27,18 +29,28 @@ function BookingDetails({ booking }: { booking: CachedBooking }) {
   const { now, isOwner, isChangeable, isInvited, isShareDue, canManage } =
     useParticipation(booking);
   const { start, status, terms, ownerName, payments = [] } = booking;
-  const actions = isOwner ? <OwnerActions booking={booking} /> : <GuestActions booking={booking} />;
+  const title = formatDayAndTime(start, now, format);
+  const subtitle = formatBookingSummary(booking, format);
+  const overline = isInvited
+    ? t('together.invite.from', { name: firstName(ownerName) })
+    : t(`bookings.status.${status}`);
+
+  function renderFooter() {
+    if (isChangeable || isShareDue) {
+      return isOwner ? <OwnerActions booking={booking} /> : <GuestActions booking={booking} />;
+    }
+    return (
+      (status === 'cancelled' || status === 'completed') && <BookAgainButton booking={booking} />
+    );
+  }
+
   return (
-    <Screen title={t('bookings.detailTitle')} footer={(isChangeable || isShareDue) && actions}>
-      <HeroCard
-        overline={
-          isInvited
-            ? t('together.invite.from', { name: firstName(ownerName) })
-            : t(`bookings.status.${status}`)
-        }
-        title={formatDayAndTime(start, now, format)}
-        subtitle={formatBookingSummary(booking, format)}
-      />
+    <Screen title={t('bookings.detailTitle')} footer={renderFooter()}>
+      {status === 'cancelled' ? (
+        <CancelledCard title={title} subtitle={subtitle} />
+      ) : (
+        <HeroCard overline={overline} title={title} subtitle={subtitle} />
+      )}
       <BookingSummary booking={booking}>
         {isChangeable && <CalendarRow booking={booking} />}
       </BookingSummary>

@@ -14,30 +14,6 @@ import { dotted } from '../../utils/text';
 
 const DEFAULT_INVITATION: GameInvitation = { level: 'any', note: '' };
 
-interface NoteFieldProps {
-  initialNote: string;
-  onChange: (note: string) => void;
-}
-
-/** Owns its value: props reach sheet content one render late, which would reset the cursor. */
-function NoteField({ initialNote, onChange }: NoteFieldProps) {
-  const { t } = useTranslation();
-  const [note, setNote] = useState(initialNote);
-  return (
-    <TextField
-      label={t('together.games.note')}
-      hint={t('together.games.noteHint')}
-      maxLength={MAX_GAME_NOTE_LENGTH}
-      enterKeyHint="done"
-      value={note}
-      onChangeText={(text) => {
-        setNote(text);
-        onChange(text);
-      }}
-    />
-  );
-}
-
 export function OpenGameRow({ booking }: { booking: Booking }) {
   const { t } = useTranslation();
   const publishGame = usePublishGame();
@@ -87,6 +63,15 @@ export function OpenGameRow({ booking }: { booking: Booking }) {
           </>
         }
       >
+        {/* First in the sheet, so that the keyboard and the footer cannot cover it. */}
+        <TextField
+          label={t('together.games.note')}
+          hint={t('together.games.noteHint')}
+          maxLength={MAX_GAME_NOTE_LENGTH}
+          enterKeyHint="done"
+          value={invitation.note}
+          onChangeText={(note) => setEdits({ ...edits, note })}
+        />
         <Section title={t('together.games.level')}>
           <ChoiceGroup spokenLabel={t('together.games.level')}>
             {GAME_LEVELS.map((level) => (
@@ -99,10 +84,6 @@ export function OpenGameRow({ booking }: { booking: Booking }) {
             ))}
           </ChoiceGroup>
         </Section>
-        <NoteField
-          initialNote={invitation.note}
-          onChange={(note) => setEdits({ ...edits, note })}
-        />
       </Sheet>
     </>
   );
