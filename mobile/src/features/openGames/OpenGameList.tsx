@@ -6,7 +6,7 @@ import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { useFormat } from '../../hooks/format';
 import { formatDateAndTimeRange } from '../../utils/bookingText';
-import { dotted, firstName, spoken } from '../../utils/text';
+import { dotted, spoken } from '../../utils/text';
 
 interface OpenGameListProps {
   games: OpenGame[];
@@ -27,9 +27,10 @@ export function OpenGameList({ games, onSelect }: OpenGameListProps) {
           title={dotted(t(`common.sports.${game.sport}`), t(`together.games.levels.${game.level}`))}
           subtitle={dotted(
             format.time(game.start),
-            firstName(game.ownerName),
-            `${game.players}/${game.capacity}`,
+            t('programs.availability.spotsLeft', { count: game.capacity - game.players }),
+            game.share > 0 ? format.moneyShort(game.share) : t('programs.free'),
           )}
+          onPress={() => onSelect(game)}
           action={
             <Button
               size="small"

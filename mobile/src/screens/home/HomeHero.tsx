@@ -13,6 +13,7 @@ import { useParticipation } from '../../features/booking/useParticipation';
 import { QueryView } from '../../features/status/QueryView';
 import { useMe } from '../../hooks/account';
 import { useUpcomingBookings } from '../../hooks/bookings';
+import { useClub } from '../../hooks/clubs';
 import { useIsOffline } from '../../hooks/connection';
 import { useFormat } from '../../hooks/format';
 import { useWallet } from '../../hooks/wallet';
@@ -82,21 +83,23 @@ function NextBookingHero({ booking }: { booking: Booking }) {
 function EmptyHero() {
   const { t } = useTranslation();
   const { name } = useMe();
+  const hasCourts = useClub().sports.length > 0;
   const isOffline = useIsOffline();
   return (
     <HeroCard
       overline={t('home.greeting', { name: firstName(name) })}
       title={t('bookings.noUpcoming')}
-      titleVariant="title"
     >
       <HeroFooter>
-        <Button
-          size="small"
-          variant="accent"
-          label={t('bookings.bookCourt')}
-          disabled={isOffline}
-          onPress={() => router.navigate('/book')}
-        />
+        {hasCourts && (
+          <Button
+            size="small"
+            variant="accent"
+            label={t('bookings.bookCourt')}
+            disabled={isOffline}
+            onPress={() => router.navigate('/book')}
+          />
+        )}
       </HeroFooter>
     </HeroCard>
   );
@@ -105,7 +108,7 @@ function EmptyHero() {
 export function HomeHero() {
   const query = useUpcomingBookings();
   return (
-    <QueryView query={query} skeleton={<ListSkeleton hero rows={0} />} compact>
+    <QueryView query={query} skeleton={<ListSkeleton hero />} compact>
       {([nextBooking]) =>
         nextBooking ? <NextBookingHero key={nextBooking.id} booking={nextBooking} /> : <EmptyHero />
       }

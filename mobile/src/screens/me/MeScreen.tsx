@@ -10,8 +10,8 @@ export function MeScreen() {
     <Screen>
       <ProfileCard />
       <MyBookings />
-      <MyPrograms />
       <ClubSection />
+      <MyPrograms />
       <AccountSection />
     </Screen>
   );

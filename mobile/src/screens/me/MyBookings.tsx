@@ -13,10 +13,14 @@ export function MyBookings() {
   const bookings = useUpcomingBookings().data ?? [];
   return (
     <Section title={t(bookings.length > 0 ? 'bookings.upcoming' : 'bookings.title')}>
+      {bookings.length > 0 && (
+        <ListCard>
+          {bookings.slice(0, PREVIEW_BOOKING_COUNT).map((booking) => (
+            <BookingRow key={booking.id} booking={booking} />
+          ))}
+        </ListCard>
+      )}
       <ListCard>
-        {bookings.slice(0, PREVIEW_BOOKING_COUNT).map((booking) => (
-          <BookingRow key={booking.id} booking={booking} />
-        ))}
         <ListRow
           icon="calendar-outline"
           title={t('bookings.all')}
