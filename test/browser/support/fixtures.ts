@@ -1,6 +1,6 @@
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 import { startBackend, type Backend } from '../../support/backend';
-import { signInDevice } from '../../support/player';
+import { createAppContext } from './appContext';
 import { servePreview } from './webExport';
 
 export { expect };
@@ -21,16 +21,6 @@ type OpenApp = (
 
 // Chromium logs each refusal and lost connection itself, however well the app handles it.
 const NETWORK_LOG = /^(Failed to load resource|WebSocket connection to)/;
-
-/** What a phone holds after signing in. Each one is a device of its own to the server. */
-async function signedInStorage(backend: Backend, userId: string, activeClubId?: string) {
-  const { tokens, call } = await signInDevice(backend, userId);
-  const stored = {
-    'splitstep.tokens': { current: tokens, retired: [] },
-    'splitstep.session': { state: { user: await call('getMe'), activeClubId }, version: 0 },
-  };
-  return Object.entries(stored).map(([name, value]) => ({ name, value: JSON.stringify(value) }));
-}
 
 export const test = base.extend<{ openApp: OpenApp }, { backend: Backend; previewUrl: string }>({
   backend: [
@@ -60,17 +50,12 @@ export const test = base.extend<{ openApp: OpenApp }, { backend: Backend; previe
 
     await provide(
       async (player, { path = '/', card = true, apiUrl = backend.url, ...options } = {}) => {
-        const localStorage = player ? await signedInStorage(backend, player.id, player.clubId) : [];
-        const context = await browser.newContext({
-          baseURL: previewUrl,
-          storageState: { cookies: [], origins: [{ origin: previewUrl, localStorage }] },
-          ...options,
-        });
-        await context.addInitScript(
-          (previewAddresses) => void Object.assign(globalThis, { previewAddresses }),
-          { apiUrl, processorUrl: card ? backend.processorUrl : undefined },
+        const processorUrl = card ? backend.processorUrl : undefined;
+        const context = await createAppContext(
+          browser,
+          { backend, player, previewUrl, previewAddresses: { apiUrl, processorUrl } },
+          options,
         );
-
         const page = await context.newPage();
         pages.push(page);
         page.on('pageerror', (error) => errors.push(error.stack ?? error.message));

@@ -6,8 +6,6 @@ import express from 'express';
 import { serveOnFreePort } from '../../support/serveOnFreePort';
 
 const ROOT = join(import.meta.dirname, '../../..');
-const OUTPUT = join(ROOT, 'dev/dist/web');
-const STAMP = join(OUTPUT, 'sources.sha1');
 const SOURCES = [
   'mobile',
   'shared',
@@ -35,25 +33,30 @@ function hashSources(): string {
   return hash.digest('hex');
 }
 
+const getOutputDirectory = (minify: boolean) =>
+  join(ROOT, 'dev/dist', minify ? 'web-minified' : 'web');
+
 /** Playwright's global set-up: exports the preview, unless nothing in it has changed. */
-export default function exportPreview() {
-  const sources = hashSources();
-  if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === sources) return;
-  execFileSync(
-    'npx',
-    ['expo', 'export', '-p', 'web', '--no-minify', '--max-workers', '2', '--output-dir', OUTPUT],
-    {
-      cwd: join(ROOT, 'dev'),
-      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-      stdio: 'pipe',
-    },
-  );
-  writeFileSync(STAMP, sources);
+export default function exportPreview({ minify = false } = {}) {
+  const outputDirectory = getOutputDirectory(minify);
+  const hashPath = join(outputDirectory, 'sources.sha1');
+  const sourceHash = hashSources();
+  if (existsSync(hashPath) && readFileSync(hashPath, 'utf8') === sourceHash) return;
+  const flags = ['-p', 'web', '--max-workers', '2', '--output-dir', outputDirectory];
+  if (!minify) flags.push('--no-minify');
+  execFileSync('npx', ['expo', 'export', ...flags], {
+    cwd: join(ROOT, 'dev'),
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    stdio: 'pipe',
+  });
+  writeFileSync(hashPath, sourceHash);
 }
 
-export const servePreview = () =>
-  serveOnFreePort(
+export function servePreview({ minify = false } = {}) {
+  const root = getOutputDirectory(minify);
+  return serveOnFreePort(
     express()
-      .use(express.static(OUTPUT))
-      .use((_request, response) => response.sendFile('index.html', { root: OUTPUT })),
+      .use(express.static(root))
+      .use((_request, response) => response.sendFile('index.html', { root })),
   );
+}
