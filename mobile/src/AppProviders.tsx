@@ -9,11 +9,21 @@ import { BackgroundWork } from './BackgroundWork';
 import { SheetHost } from './components/SheetHost';
 import { ToastHost } from './components/ToastHost';
 import { fontFiles } from './constants/fontFiles';
+import { ThemeContext, useDeviceTheme } from './constants/theme';
 import { ActiveClubContext, useMyClubs } from './hooks/clubs';
+import { LocaleContext, useDeviceLocale } from './hooks/format';
 import { ServicesContext } from './hooks/services';
 import { useStartUp } from './hooks/startUp';
 import type { Services } from './ports/services';
 import { switchClub, useSession } from './stores/session';
+
+function DeviceSettings({ children }: { children: ReactNode }) {
+  return (
+    <ThemeContext value={useDeviceTheme()}>
+      <LocaleContext value={useDeviceLocale()}>{children}</LocaleContext>
+    </ThemeContext>
+  );
+}
 
 function ActiveClub({ children }: { children: ReactNode }) {
   const { user, activeClubId } = useSession();
@@ -45,9 +55,11 @@ export function AppProviders({ services, children }: { services: Services; child
         <ActiveClub>
           <GestureHandlerRootView>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-              <SheetHost>{children}</SheetHost>
-              <ToastHost />
-              <BackgroundWork />
+              <DeviceSettings>
+                <SheetHost>{children}</SheetHost>
+                <ToastHost />
+                <BackgroundWork />
+              </DeviceSettings>
             </SafeAreaProvider>
           </GestureHandlerRootView>
         </ActiveClub>

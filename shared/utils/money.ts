@@ -1,3 +1,5 @@
+import { memoize } from './memoize';
+
 /** `numerator / denominator`, rounded half up. Both are whole and not negative. */
 export const divideRounded = (numerator: number, denominator: number): number =>
   Math.floor((2 * numerator + denominator) / (2 * denominator));
@@ -21,8 +23,9 @@ function formatterFor(currency: string, locale: string, digits?: number): Intl.N
   return formatter;
 }
 
-export const currencyDecimals = (currency: string): number =>
-  formatterFor(currency, 'en').resolvedOptions().maximumFractionDigits ?? 2;
+export const currencyDecimals = memoize(
+  (currency: string) => formatterFor(currency, 'en').resolvedOptions().maximumFractionDigits ?? 2,
+);
 
 /** `short` drops the decimals of a whole amount, for tight places such as the grid. */
 export function formatMoney(

@@ -1,5 +1,6 @@
+import { memoize } from '@splitstep/shared/utils/memoize';
 import type { Ref } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { fonts, typeScale, useTheme, type ColorName } from '../constants/theme';
 
 interface TextProps extends NativeTextProps {
@@ -11,6 +12,16 @@ interface TextProps extends NativeTextProps {
   /** Digits of one width, for countdowns and columns of numbers. */
   tabular?: boolean;
 }
+
+const styles = StyleSheet.create({
+  ...typeScale,
+  center: { textAlign: 'center' },
+  tabular: { fontVariant: ['tabular-nums'] },
+});
+const getColorStyle = memoize((color: string) => StyleSheet.create({ text: { color } }).text);
+const getFontStyle = memoize(
+  (fontFamily: string) => StyleSheet.create({ text: { fontFamily } }).text,
+);
 
 export function Text({
   variant = 'body',
@@ -27,11 +38,11 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={type.fontSize > typeScale.subtitle.fontSize ? 1.5 : 2}
       style={[
-        type,
-        { color: colors[color] },
-        weight && { fontFamily: fonts[weight] },
-        center && { textAlign: 'center' },
-        tabular && { fontVariant: ['tabular-nums'] },
+        styles[variant],
+        getColorStyle(colors[color]),
+        weight && getFontStyle(fonts[weight]),
+        center && styles.center,
+        tabular && styles.tabular,
         style,
       ]}
       {...rest}

@@ -1,5 +1,6 @@
 import { addDays, dateAt, MINUTES_PER_DAY, type LocalDate } from '@splitstep/shared/utils/clubTime';
 import type { Instant } from '@splitstep/shared/utils/instant';
+import { memoize } from '@splitstep/shared/utils/memoize';
 import { formatMoney } from '@splitstep/shared/utils/money';
 import { i18n } from '../i18n';
 
@@ -70,16 +71,20 @@ function countdown(now: Instant, deadline: Instant): string {
 
 /** Dates and money as the phone's locale writes them, in the club's zone and currency. */
 export function createFormat({ locale, timezone, currency }: FormatSettings) {
-  const writer = (pattern: Pattern) => (when: When) =>
-    write(Date.parse(when), pattern, locale, isCalendarDay(when) ? 'UTC' : timezone);
+  // Intl is slow on phones, and a grid formats the same few times and prices in every cell.
+  const writer = (pattern: Pattern) =>
+    memoize((when: When) =>
+      write(Date.parse(when), pattern, locale, isCalendarDay(when) ? 'UTC' : timezone),
+    );
 
   const time = writer('time');
   const date = writer('date');
   const weekday = writer('weekday');
   const dateWithWeekday = writer('dateWithWeekday');
-  const money = (amount: number) => formatMoney(amount, currency, locale);
-  const localDate = (when: When): LocalDate =>
-    isCalendarDay(when) ? when : dateAt(when, timezone);
+  const money = memoize((amount: number) => formatMoney(amount, currency, locale));
+  const localDate = memoize((when: When): LocalDate =>
+    isCalendarDay(when) ? when : dateAt(when, timezone),
+  );
   const dayOfMonth = (when: When) => String(Number(localDate(when).slice(8)));
 
   function day(when: When, now: When): string {
@@ -95,7 +100,7 @@ export function createFormat({ locale, timezone, currency }: FormatSettings) {
     /** "$40.00" */
     money,
     /** "$40", but "$42.50" */
-    moneyShort: (amount: number) => formatMoney(amount, currency, locale, 'short'),
+    moneyShort: memoize((amount: number) => formatMoney(amount, currency, locale, 'short')),
     /** "+$12.50", "−$20.00" */
     moneySigned: (amount: number) =>
       (amount > 0 ? '+' : amount < 0 ? '−' : '') + money(Math.abs(amount)),

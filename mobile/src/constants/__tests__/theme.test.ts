@@ -1,6 +1,6 @@
 import { useColorScheme } from 'react-native';
 import { renderHook } from '@testing-library/react-native';
-import { useTheme } from '../theme';
+import { useDeviceTheme } from '../theme';
 
 function luminance(hex) {
   const [red, green, blue] = hex.match(/\w\w/g).map((pair) => {
@@ -30,7 +30,7 @@ const groundsOf = {
 
 it.each(['light', 'dark'])('keeps a text contrast of 4.5 in the %s theme', (scheme) => {
   jest.mocked(useColorScheme).mockReturnValue(scheme);
-  const { colors, isDark } = renderHook(useTheme).result.current;
+  const { colors, isDark } = renderHook(useDeviceTheme).result.current;
   const tooFaint = Object.entries(groundsOf).flatMap(([ink, grounds]) =>
     grounds
       .filter((ground) => contrast(colors[ink], colors[ground]) < 4.5)

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Text as NativeText, Pressable, View } from 'react-native';
 import { create } from 'zustand';
 import { Text } from '../../components/Text';
@@ -10,12 +10,22 @@ import { CELL_MARGIN, MAX_FONT_SCALE, ROW_HEIGHT } from './gridLayout';
 import type { BlockCell, OwnBooking } from './gridRows';
 import type { CellStyles } from './useCellStyles';
 
-interface BlockSliceProps {
-  cell: BlockCell;
-  courtName: string;
+interface SliceProps extends Pick<BlockCell, 'rowIndex' | 'rowCount'> {
   styles: CellStyles;
+}
+
+interface OwnBookingSliceProps extends SliceProps {
+  booking: OwnBooking;
+  courtName: string;
   t: TFunction;
   format: Format;
+}
+
+interface BlockSliceProps extends SliceProps {
+  label: string;
+  /** Set on a block's first slice only, so that a screen reader announces the block once. */
+  spokenLabel: string | undefined;
+  isTooFar: boolean;
 }
 
 /** A taller block repeats its label, so that one is always in the viewport. */
@@ -24,21 +34,15 @@ const ROWS_PER_LABEL = 7;
 /** Shared by all slices, so that pressing one highlights the whole block. */
 const usePressedBookingId = create<string | null>(() => null);
 
-const getSliceStyles = ({ rowIndex, rowCount }: BlockCell, styles: CellStyles) => [
+const getSliceStyles = ({ rowIndex, rowCount, styles }: SliceProps) => [
   styles.slice,
   rowIndex === 0 && styles.firstSlice,
   rowIndex === rowCount - 1 && styles.lastSlice,
 ];
 
-interface BlockLabelProps {
-  cell: BlockCell;
-  styles: CellStyles;
-  children: ReactNode;
-}
-
 /** Centres `children` on the block. On a row boundary, both adjacent slices render a clipped half. */
-function BlockLabel({ cell, styles, children }: BlockLabelProps) {
-  const { rowIndex, rowCount } = cell;
+function BlockLabel(props: SliceProps & { children: ReactNode }) {
+  const { rowIndex, rowCount, styles, children } = props;
   const indexInGroup = rowIndex % ROWS_PER_LABEL;
   const groupSize = Math.min(ROWS_PER_LABEL, rowCount - rowIndex + indexInGroup);
   const rowsToCenter = (groupSize - 1) / 2 - indexInGroup;
@@ -51,11 +55,11 @@ function BlockLabel({ cell, styles, children }: BlockLabelProps) {
   );
 }
 
-function OwnBookingSlice(props: BlockSliceProps & { booking: OwnBooking }) {
-  const { cell, booking, courtName, styles, t, format } = props;
+export function OwnBookingSlice({ booking, courtName, t, format, ...slice }: OwnBookingSliceProps) {
+  const { rowIndex, styles } = slice;
   const { id, start, end, guestCount } = booking;
   const isPressed = usePressedBookingId((pressedId) => pressedId === id);
-  const isFirstRow = cell.rowIndex === 0;
+  const isFirstRow = rowIndex === 0;
   const title = t(guestCount > 0 ? 'book.grid.youPlus' : 'book.grid.you', { guestCount });
   const textProps = { color: 'onPrimary', maxFontSizeMultiplier: MAX_FONT_SCALE } as const;
   return (
@@ -67,9 +71,9 @@ function OwnBookingSlice(props: BlockSliceProps & { booking: OwnBooking }) {
       onPress={() => router.push(`/bookings/${id}`)}
       onPressIn={() => usePressedBookingId.setState(id)}
       onPressOut={() => usePressedBookingId.setState(null)}
-      style={[getSliceStyles(cell, styles), styles.ownSlice, isPressed && styles.pressed]}
+      style={[getSliceStyles(slice), styles.ownSlice, isPressed && styles.pressed]}
     >
-      <BlockLabel cell={cell} styles={styles}>
+      <BlockLabel {...slice}>
         <Text variant="caption" weight="bold" numberOfLines={1} {...textProps}>
           {title}
         </Text>
@@ -82,24 +86,21 @@ function OwnBookingSlice(props: BlockSliceProps & { booking: OwnBooking }) {
 }
 
 /** FlashList recycles rows, so a multi-row block is rendered as one slice per row. */
-export function BlockSlice(props: BlockSliceProps) {
-  const { cell, courtName, styles, t, format } = props;
-  if (cell.ownBooking) return <OwnBookingSlice {...props} booking={cell.ownBooking} />;
-
-  const label = t(`book.grid.${cell.kind}`);
-  const style = [getSliceStyles(cell, styles), cell.kind === 'tooFar' && styles.tooFarSlice];
-  const accessibilityProps = cell.rowIndex === 0 && {
+export const BlockSlice = memo(function BlockSlice(props: BlockSliceProps) {
+  const { label, spokenLabel, isTooFar, ...slice } = props;
+  const { styles } = slice;
+  const accessibilityProps = spokenLabel !== undefined && {
     accessible: true,
     role: 'img' as const,
-    'aria-label': spoken(courtName, format.timeRange(cell.start, cell.end), label),
+    'aria-label': spokenLabel,
   };
   return (
-    <View style={style} {...accessibilityProps}>
-      <BlockLabel cell={cell} styles={styles}>
+    <View style={[getSliceStyles(slice), isTooFar && styles.tooFarSlice]} {...accessibilityProps}>
+      <BlockLabel {...slice}>
         <NativeText maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.blockText}>
           {label}
         </NativeText>
       </BlockLabel>
     </View>
   );
-}
+});

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { fonts, typeScale, useTheme } from '../../constants/theme';
-import { CELL_MARGIN, ROW_HEIGHT } from './gridLayout';
+import { CELL_MARGIN, GUTTER_WIDTH, ROW_HEIGHT } from './gridLayout';
 
 export type CellStyles = ReturnType<typeof useCellStyles>;
 
@@ -11,6 +11,9 @@ export function useCellStyles(columnWidth: number) {
   return useMemo(() => {
     const cell = { width: columnWidth - 2 * CELL_MARGIN, marginHorizontal: CELL_MARGIN };
     return StyleSheet.create({
+      row: { flexDirection: 'row', height: ROW_HEIGHT },
+      timeLabel: { ...tw`pr-1.5 pt-0.5 text-right`, width: GUTTER_WIDTH },
+
       openSlot: {
         ...cell,
         ...tw`justify-center rounded-[10px] border border-primary-line`,

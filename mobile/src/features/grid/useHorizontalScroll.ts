@@ -4,11 +4,12 @@ import {
   useAnimatedScrollHandler,
   useAnimatedStyle,
   useSharedValue,
-  type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { COLUMN_WIDTH } from '../../constants/theme';
 import { computeGridLayout } from './gridLayout';
+
+export type StickyLeftStyle = ReturnType<typeof useHorizontalScroll>['stickyLeftStyle'];
 
 /** Tracks the scroll offset on the UI thread, and re-renders only at a column boundary. */
 export function useHorizontalScroll(courtCount: number) {
@@ -25,9 +26,8 @@ export function useHorizontalScroll(courtCount: number) {
     scrollX.set(contentOffset.x);
   });
 
-  return { layout, scrollX, handleScroll };
-}
+  // Offsets a view by `scrollX`, so that it stays at the viewport's left edge.
+  const stickyLeftStyle = useAnimatedStyle(() => ({ transform: [{ translateX: scrollX.get() }] }));
 
-/** Offsets a view by `scrollX`, so that it stays at the viewport's left edge. */
-export const useStickyLeftStyle = (scrollX: SharedValue<number>) =>
-  useAnimatedStyle(() => ({ transform: [{ translateX: scrollX.get() }] }));
+  return { layout, stickyLeftStyle, handleScroll };
+}
