@@ -1,7 +1,7 @@
 import { NavigationContext } from 'expo-router/react-navigation';
 import { use, useEffect, useId, useLayoutEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
-import type { SheetContent } from './SheetFrame';
+import type { SheetContent } from './SheetBody';
 import { SheetStackContext } from './SheetHost';
 
 function OpenSheet(content: SheetContent) {

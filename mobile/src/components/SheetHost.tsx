@@ -1,8 +1,9 @@
 import { createContext, useMemo, useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useTheme } from '../constants/theme';
+import type { SheetContent } from './SheetBody';
 import { SheetErrorBoundary } from './SheetErrorBoundary';
-import { SheetFrame, SLIDE_MS, type SheetContent } from './SheetFrame';
+import { SheetFrame, SLIDE_MS } from './SheetFrame';
 import { useAndroidBackButton } from './useAndroidBackButton';
 
 interface SheetStack {
@@ -61,7 +62,7 @@ export function SheetHost({ children }: { children: ReactNode }) {
       </View>
       {entries.map((entry) => (
         <SheetErrorBoundary key={entry.id} onError={entry.onError}>
-          <SheetFrame {...entry.content} onTop={entry === top} leaving={entry.leaving} />
+          <SheetFrame content={entry.content} onTop={entry === top} leaving={entry.leaving} />
         </SheetErrorBoundary>
       ))}
     </SheetStackContext>

@@ -1,10 +1,19 @@
 import type { Booking, BookingDetail, Topic } from '@splitstep/shared/api/types';
-import { useMemo } from 'react';
+import { useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
+import { useCallback, useMemo } from 'react';
 import { isRefusal } from '../api/failure';
 import { useClub } from './clubs';
 import { useClubWrite } from './clubWrite';
 import { useNow } from './now';
-import { callClub, clubPages, uncached, useClubPages, useClubQuery, type ClubInput } from './reads';
+import {
+  callClub,
+  clubPages,
+  itemsOf,
+  uncached,
+  useClubPages,
+  useClubQuery,
+  type ClubInput,
+} from './reads';
 
 /** `payments` and `checkout` are undefined until `getBooking` has loaded. */
 export type CachedBooking = Booking & Partial<BookingDetail>;
@@ -19,10 +28,14 @@ export const usePastBookings = () => useClubPages('bookings', 'listBookings', { 
 
 /** Filters by the current time, because the offline cache may hold bookings that have ended. */
 export function useUpcomingBookings() {
-  const query = useClubPages('bookings', 'listBookings', { when: 'upcoming' });
   const now = useNow();
-  const data = useMemo(() => query.data?.filter(({ end }) => end > now), [query.data, now]);
-  return { ...query, data };
+  // Not a copy of the result, which would subscribe every caller to all of its fields.
+  const select = useCallback(
+    ({ pages }: InfiniteData<{ items: Booking[] }>) =>
+      pages.flatMap(itemsOf).filter(({ end }) => end > now),
+    [now],
+  );
+  return useInfiniteQuery({ ...upcomingBookingsQuery(useClub().id), select });
 }
 
 /** Merges in the cached upcoming list, so that a booking renders immediately and offline. */

@@ -53,8 +53,9 @@ export function ClubSwitcher() {
         <JoinedClubs
           clubs={clubs}
           onPick={(clubId) => {
-            switchClub(clubId);
             close();
+            // In a later task, so that the sheet starts closing before the new club renders.
+            setTimeout(() => switchClub(clubId));
           }}
         />
       </Sheet>

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
-import { memo, type ReactNode } from 'react';
+import { memo } from 'react';
 import { Text as NativeText, Pressable, View } from 'react-native';
 import { create } from 'zustand';
 import { Text } from '../../components/Text';
@@ -40,25 +40,25 @@ const getSliceStyles = ({ rowIndex, rowCount, styles }: SliceProps) => [
   rowIndex === rowCount - 1 && styles.lastSlice,
 ];
 
-/** Centres `children` on the block. On a row boundary, both adjacent slices render a clipped half. */
-function BlockLabel(props: SliceProps & { children: ReactNode }) {
-  const { rowIndex, rowCount, styles, children } = props;
+/**
+ * Returns the distance from the slice's centre to the label's, or null if the label is outside the
+ * slice. On a row boundary, both adjacent slices render a clipped half.
+ */
+function getLabelOffset({ rowIndex, rowCount }: SliceProps): number | null {
   const indexInGroup = rowIndex % ROWS_PER_LABEL;
   const groupSize = Math.min(ROWS_PER_LABEL, rowCount - rowIndex + indexInGroup);
   const rowsToCenter = (groupSize - 1) / 2 - indexInGroup;
   if (Math.abs(rowsToCenter) >= 1) return null;
-  const top = rowsToCenter * ROW_HEIGHT - (rowIndex === 0 ? CELL_MARGIN : 0);
-  return (
-    <View aria-hidden style={[styles.blockLabel, { top }]}>
-      {children}
-    </View>
-  );
+  const marginTop = rowIndex === 0 ? CELL_MARGIN : 0;
+  const marginBottom = rowIndex === rowCount - 1 ? CELL_MARGIN : 0;
+  return rowsToCenter * ROW_HEIGHT + (marginBottom - marginTop) / 2;
 }
 
 export function OwnBookingSlice({ booking, courtName, t, format, ...slice }: OwnBookingSliceProps) {
   const { rowIndex, styles } = slice;
   const { id, start, end, guestCount } = booking;
   const isPressed = usePressedBookingId((pressedId) => pressedId === id);
+  const labelOffset = getLabelOffset(slice);
   const isFirstRow = rowIndex === 0;
   const title = t(guestCount > 0 ? 'book.grid.youPlus' : 'book.grid.you', { guestCount });
   const textProps = { color: 'onPrimary', maxFontSizeMultiplier: MAX_FONT_SCALE } as const;
@@ -73,14 +73,16 @@ export function OwnBookingSlice({ booking, courtName, t, format, ...slice }: Own
       onPressOut={() => usePressedBookingId.setState(null)}
       style={[getSliceStyles(slice), styles.ownSlice, isPressed && styles.pressed]}
     >
-      <BlockLabel {...slice}>
-        <Text variant="caption" weight="bold" numberOfLines={1} {...textProps}>
-          {title}
-        </Text>
-        <Text variant="small" numberOfLines={1} adjustsFontSizeToFit {...textProps}>
-          {format.timeRangeShort(start, end)}
-        </Text>
-      </BlockLabel>
+      {labelOffset !== null && (
+        <View aria-hidden style={[styles.ownLabel, { top: labelOffset }]}>
+          <Text variant="caption" weight="bold" numberOfLines={1} {...textProps}>
+            {title}
+          </Text>
+          <Text variant="small" numberOfLines={1} adjustsFontSizeToFit {...textProps}>
+            {format.timeRangeShort(start, end)}
+          </Text>
+        </View>
+      )}
     </Pressable>
   );
 }
@@ -89,6 +91,7 @@ export function OwnBookingSlice({ booking, courtName, t, format, ...slice }: Own
 export const BlockSlice = memo(function BlockSlice(props: BlockSliceProps) {
   const { label, spokenLabel, isTooFar, ...slice } = props;
   const { styles } = slice;
+  const labelOffset = getLabelOffset(slice);
   const accessibilityProps = spokenLabel !== undefined && {
     accessible: true,
     role: 'img' as const,
@@ -96,11 +99,15 @@ export const BlockSlice = memo(function BlockSlice(props: BlockSliceProps) {
   };
   return (
     <View style={[getSliceStyles(slice), isTooFar && styles.tooFarSlice]} {...accessibilityProps}>
-      <BlockLabel {...slice}>
-        <NativeText maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.blockText}>
+      {labelOffset !== null && (
+        <NativeText
+          aria-hidden
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={[styles.blockText, { top: labelOffset }]}
+        >
           {label}
         </NativeText>
-      </BlockLabel>
+      )}
     </View>
   );
 });

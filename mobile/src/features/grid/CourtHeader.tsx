@@ -22,7 +22,7 @@ export const CourtHeader = memo(function CourtHeader(props: CourtHeaderProps) {
       <Animated.View style={[tw`z-10 bg-card`, { width: GUTTER_WIDTH }, stickyLeftStyle]} />
       {courts.map(({ id, name, note }) => (
         <View key={id} style={[tw`justify-center px-0.5 py-1`, { width: columnWidth }]}>
-          <Text variant="caption" weight="bold" numberOfLines={2} {...textProps}>
+          <Text variant="caption" weight="bold" numberOfLines={3} {...textProps}>
             {name}
           </Text>
           {!!note && (

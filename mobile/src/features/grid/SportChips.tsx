@@ -1,7 +1,8 @@
 import type { Sport } from '@splitstep/shared/api/types';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/Chip';
-import { ChoiceGroup } from '../../components/ChoiceGroup';
+import { ChipRow } from '../../components/ChipRow';
 
 interface SportChipsProps {
   sports: readonly Sport[];
@@ -9,10 +10,10 @@ interface SportChipsProps {
   onChange: (sport: Sport) => void;
 }
 
-export function SportChips({ sports, sport, onChange }: SportChipsProps) {
+export const SportChips = memo(function SportChips({ sports, sport, onChange }: SportChipsProps) {
   const { t } = useTranslation();
   return (
-    <ChoiceGroup spokenLabel={t('book.sport')}>
+    <ChipRow spokenLabel={t('book.sport')}>
       {sports.map((option) => (
         <Chip
           key={option}
@@ -21,6 +22,6 @@ export function SportChips({ sports, sport, onChange }: SportChipsProps) {
           onPress={() => onChange(option)}
         />
       ))}
-    </ChoiceGroup>
+    </ChipRow>
   );
-}
+});

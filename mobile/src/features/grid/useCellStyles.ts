@@ -24,12 +24,12 @@ export function useCellStyles(columnWidth: number) {
       longPrice: { ...typeScale.small, fontFamily: fonts.semibold },
       pressed: { opacity: 0.6 },
 
-      slice: { ...cell, ...tw`overflow-hidden bg-taken` },
+      slice: { ...cell, ...tw`justify-center overflow-hidden bg-taken` },
       firstSlice: { ...tw`rounded-t-[10px]`, marginTop: CELL_MARGIN },
       lastSlice: { ...tw`rounded-b-[10px]`, marginBottom: CELL_MARGIN },
       ownSlice: { backgroundColor: colors.primary },
       tooFarSlice: { backgroundColor: colors.page },
-      blockLabel: { ...tw`absolute inset-x-0 items-center justify-center`, height: ROW_HEIGHT },
+      ownLabel: { alignItems: 'center' },
       blockText: { ...typeScale.small, ...tw`text-center text-muted`, fontSize: 12 },
     });
   }, [tw, colors, columnWidth]);

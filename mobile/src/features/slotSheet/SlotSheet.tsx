@@ -19,7 +19,7 @@ import { useSlotOffers, type SlotSelection } from './useSlotOffers';
 
 interface SlotSheetProps {
   selection: SlotSelection;
-  /** Defaults to the court's name. */
+  /** Defaults to the court's name and the day. */
   title?: string;
   onClose: () => void;
 }
@@ -53,6 +53,7 @@ export function SlotSheet({ selection, title, onClose }: SlotSheetProps) {
   });
 
   const sport = t(`common.sports.${selection.sport}`);
+  const day = format.day(start, now);
   const detail = {
     court: court?.note,
     lesson: t('book.sheet.courtIncluded', { sport }),
@@ -63,8 +64,8 @@ export function SlotSheet({ selection, title, onClose }: SlotSheetProps) {
   return (
     <Sheet
       open
-      title={dotted(title ?? court?.name ?? sport, format.day(start, now))}
-      subtitle={dotted(format.timeRange(start, slot.end), detail)}
+      title={title ?? dotted(court?.name ?? sport, day)}
+      subtitle={dotted(title && day, format.timeRange(start, slot.end), detail)}
       onClose={onClose}
       locked={pay.isBusy}
       footer={

@@ -10,6 +10,7 @@ import { Text } from '../../components/Text';
 import { useTheme } from '../../constants/theme';
 import { DateStrip } from '../../features/grid/DateStrip';
 import { DayGrid } from '../../features/grid/DayGrid';
+import { MAX_FONT_SCALE } from '../../features/grid/gridLayout';
 import { SportChips } from '../../features/grid/SportChips';
 import type { SlotSelection } from '../../features/slotSheet/useSlotOffers';
 import { AlertPrompt } from './AlertPrompt';
@@ -55,11 +56,16 @@ export const GridPane = memo(function GridPane(props: GridPaneProps) {
   return (
     <>
       <DateStrip date={date} onChange={onDateChange} />
-      <View style={tw`flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1 px-3 pb-0.5`}>
-        <View style={tw`max-w-full`}>
+      <View style={tw`flex-row items-center gap-5 px-3 pb-0.5`}>
+        <View style={tw`flex-1`}>
           <SportChips sports={sports} sport={sport} onChange={onSportChange} />
         </View>
-        <Text variant="small" color="muted" style={tw`text-[12px]`}>
+        <Text
+          variant="small"
+          color="muted"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={tw`text-[12px]`}
+        >
           {t('book.grid.perSlot', { minutes: SLOT_MINUTES })}
         </Text>
       </View>

@@ -17,8 +17,13 @@ function useRouteNames() {
     .map((route) => route.contextKey.replace(/^\.\/|(\/_layout)?\.\w+$/g, ''));
 }
 
-export function RootLayout() {
+/** A component of its own, because the hook re-renders its caller on every navigation. */
+function PushNavigation() {
   usePushNavigation();
+  return null;
+}
+
+export function RootLayout() {
   const stage = useStage();
   const names = inLandingOrder(useRouteNames());
   const { colors, isDark } = useTheme();
@@ -40,6 +45,7 @@ export function RootLayout() {
           </Stack.Protected>
         ))}
       </Stack>
+      <PushNavigation />
     </ThemeProvider>
   );
 }
