@@ -1,5 +1,5 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useState, type ReactNode, type Ref } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View, type Text as NativeText } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -34,6 +34,13 @@ export function SheetBody(props: SheetBodyProps) {
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, 18);
   const [footerHeight, setFooterHeight] = useState(0);
   const [isScrollable, setIsScrollable] = useState(false);
+  const footerRef = useRef<View>(null);
+
+  // Precedes the first `onLayout`, so that the sheet opens directly to its final height.
+  useLayoutEffect(() => {
+    footerRef.current?.measure((_x, _y, _width, measuredHeight) => setFooterHeight(measuredHeight));
+  }, []);
+
   return (
     <View
       role="dialog"
@@ -77,6 +84,7 @@ export function SheetBody(props: SheetBodyProps) {
       </BottomSheetScrollView>
       {!!footer && (
         <View
+          ref={footerRef}
           onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           style={[
             tw`absolute inset-x-0 bottom-0 gap-2.5 bg-card px-4.5 pt-3.5`,

@@ -4,7 +4,6 @@ import clsx from 'clsx';
 import { memo, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useTheme } from '../../constants/theme';
@@ -72,12 +71,11 @@ export const DateStrip = memo(function DateStrip({ date, onChange }: DateStripPr
   const days = useMemo(() => listBookableDates(club, today), [club, today]);
   const selectedIndex = days.indexOf(date);
   const listRef = useRef<FlatList<LocalDate>>(null);
-  const isMotionReduced = useReducedMotion();
 
   useEffect(() => {
     const offset = Math.max(0, selectedIndex - LEADING_DAY_COUNT) * DAY_WIDTH;
-    listRef.current?.scrollToOffset({ offset, animated: !isMotionReduced });
-  }, [selectedIndex, isMotionReduced]);
+    listRef.current?.scrollToOffset({ offset });
+  }, [selectedIndex]);
 
   return (
     <FlatList

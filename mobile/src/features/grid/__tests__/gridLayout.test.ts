@@ -1,4 +1,4 @@
-import { computeGridLayout, GUTTER_WIDTH } from '../gridLayout';
+import { computeGridLayout, getMinColumnWidth, GUTTER_WIDTH } from '../gridLayout';
 
 it.each([1, 4, 5])('fits %i courts into 390 points without scrolling', (courtCount) => {
   expect(computeGridLayout(390, courtCount, 0)).toMatchObject({
@@ -25,4 +25,12 @@ it('renders only the columns in or near the viewport', () => {
 
 it('renders the remaining columns when the court count drops below the scroll position', () => {
   expect(computeGridLayout(390, 2, 10)).toMatchObject({ startColumnIndex: 0, endColumnIndex: 2 });
+});
+
+it.each([
+  { name: 'Pickleball 1', fontScale: 1, expected: 66 },
+  { name: 'Pickleball 1', fontScale: 2, expected: 100 },
+  { name: 'Pista Panorámica 12', fontScale: 1, expected: 100 },
+])('needs $expected points for $name at font scale $fontScale', ({ name, fontScale, expected }) => {
+  expect(getMinColumnWidth([{ name }], fontScale)).toBe(expected);
 });
