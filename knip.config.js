@@ -13,6 +13,8 @@ export default {
     '.': {
       entry: [
         'babel.config.cjs',
+        // Injected into the page.
+        'bench/screens/probe.js',
         // Started as child processes.
         'bench/floorServer.ts',
         'test/faults/environment/serverProcess.ts',

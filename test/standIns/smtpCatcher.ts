@@ -4,8 +4,6 @@ import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import type { Mail } from '../../server/ports/mailer';
 
-export type SmtpCatcher = Awaited<ReturnType<typeof startSmtpCatcher>>;
-
 export const signInCodeIn = (mail: Mail) => /^\d{6}\b/.exec(mail.subject)?.[0];
 
 /**

@@ -34,7 +34,7 @@ const percentFor = ({ terms, start }: Booking, cause: Cause, now: Instant): numb
   cause === 'owner' ? refundPercent(terms, start, now) : 100;
 
 /** What everyone has paid for the booking, oldest first. */
-export const listAllPayments = (ctx: Context, bookingId: string) =>
+const listAllPayments = (ctx: Context, bookingId: string) =>
   selectPayments(ctx)
     .select('payments.userId')
     .where('subjectId', '=', bookingId)
