@@ -58,6 +58,7 @@ test('a player with an upcoming booking is told why they cannot leave', async ({
   await expect(page.getByRole('alert')).toContainText(
     'You can leave once you have nothing coming up',
   );
+  await expectAccessible(page);
   expect((await member.call('listMyClubs')).items).toHaveLength(1);
 });
 

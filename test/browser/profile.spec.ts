@@ -36,6 +36,7 @@ test('leaving the profile with unsaved edits asks first', async ({ backend, open
   await nameField.fill('Maya Ortiz');
 
   await page.getByRole('button', { name: 'Back' }).click();
+  await expectAccessible(page);
   await page.getByRole('button', { name: 'Keep editing' }).click();
   await expect(nameField).toHaveValue('Maya Ortiz');
 

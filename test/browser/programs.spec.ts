@@ -133,3 +133,13 @@ test('the standings change on an open screen', async ({ backend, openApp }) => {
   await expectAccessible(page);
   await snap(page, 'league');
 });
+
+test("a link to another club's program leads back to Home", async ({ backend, openApp }) => {
+  const { clinic } = await createClinic(backend);
+  const nonMember = await (await createClub(backend)).addMember();
+  const page = await openApp(nonMember, { path: `/programs/${clinic.id}` });
+
+  await page.getByRole('button', { name: 'Go to Home' }).click();
+
+  await expect(page).toHaveURL('/');
+});

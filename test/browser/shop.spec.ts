@@ -26,6 +26,7 @@ test('an order ends in a receipt with its pickup code and live status', async ({
   await checkScreen(page, 'shop');
   await getButton(page, 'View cart').click();
   await getButton(page, 'Checkout · $50.00').click();
+  await checkScreen(page, 'checkout-sheet');
   await getButton(page, 'Confirm · $50.00').click();
 
   await expect(page.getByText("We'll tell you when it's ready.")).toBeVisible();

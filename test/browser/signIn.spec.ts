@@ -61,6 +61,7 @@ test('an unreachable server keeps the typed e-mail and offers a retry', async ({
 test('an unknown route offers a way back', async ({ openApp }) => {
   const page = await openApp(null, { path: '/no/such/screen' });
   await expect(page.getByText('That one is out')).toBeVisible();
+  await expectAccessible(page);
   await snap(page, 'not-found');
   await page.getByRole('button', { name: 'Back to the app' }).click();
   await expect(page.getByRole('button', { name: 'Send code' })).toBeVisible();

@@ -23,6 +23,15 @@ test('a top-up adds credit and has a receipt', async ({ backend, openApp }) => {
   await checkScreen(page, 'receipt');
 });
 
+test('the activity screen lists credit added at the desk', async ({ backend, openApp }) => {
+  const member = await (await createClub(backend)).addMember({ credit: 5000 });
+
+  const page = await openApp(member, { path: '/wallet/activity' });
+
+  await expect(page.getByText('Added at the desk')).toBeVisible();
+  await checkScreen(page, 'activity');
+});
+
 test('a pack that is bought appears in the wallet', async ({ backend, openApp }) => {
   const club = await createClub(backend, CATALOG);
   const page = await openApp(await club.addMember(), { path: '/wallet' });
@@ -74,6 +83,7 @@ test('a membership that is bought shows its renewal date', async ({ backend, ope
   await expect(page.getByText('Court bookings included')).toBeVisible();
   await checkScreen(page, 'plans');
   await getButton(page, 'Join · $29.00').click();
+  await checkScreen(page, 'join-plan-sheet');
   await getButton(page, 'Confirm · $29.00').click();
 
   await expect(page.getByRole('switch', { name: 'Renews Apr 1' })).toBeChecked();
@@ -107,6 +117,7 @@ test('a past-due membership can be paid in the wallet', async ({ backend, openAp
   await expect(page.getByText('Pay $29.00 by Apr 7 to keep it.')).toBeVisible();
   await checkScreen(page, 'wallet-past-due');
   await getButton(page, 'Pay now').click();
+  await checkScreen(page, 'renewal-sheet');
   await getButton(page, 'Confirm · $29.00').click();
 
   await expect(page.getByRole('switch', { name: 'Renews May 1' })).toBeChecked();

@@ -31,6 +31,7 @@ test('7. the first waitlisted player gets a push and an offer, and paying within
 
   await page.getByRole('button', { name: 'Accept spot · $40.00' }).click();
   await expect(page.getByRole('radio', { name: 'Card' })).toBeChecked();
+  await expectAccessible(page);
   await snap(page, 'enroll-sheet');
   await page.getByRole('button', { name: 'Confirm · $40.00' }).click();
 
