@@ -16,6 +16,8 @@ export default {
     createProject('ios'),
     { ...createProject('android'), testMatch: PLATFORM_DEPENDENT_TESTS },
   ],
+  // The default is one fewer than the core count, which leaves one of two cores idle.
+  maxWorkers: 2,
   // With a cold cache, the first test to render the routes also compiles them.
   testTimeout: 180_000,
 };
