@@ -37,7 +37,7 @@ const ROUTE_CASES = {
   inbox: { text: 'Ben Cole' },
   'legal/[document]': { text: 'Crashlytics', parameter: 'document' },
   'notification-settings': { text: '24 hours and 2 hours before you play' },
-  'open-games': { text: 'Cleo' },
+  'open-games': { text: '3 spots left' },
   'orders/[id]': { text: 'Club tee', parameter: 'order' },
   'orders/index': { text: 'Club tee' },
   'products/[id]': { text: '$25.00', parameter: 'product' },
