@@ -109,7 +109,8 @@ function createTheme(colors: Palette, isDark: boolean) {
   const getStyle = memoize(
     (classNames: string) => StyleSheet.create({ style: twrnc.style(classNames) }).style,
   );
-  const tw = (template: TemplateStringsArray) => getStyle(template.join(''));
+  const tw = (template: TemplateStringsArray, ...values: (string | number)[]) =>
+    getStyle(String.raw(template, ...values));
   tw.style = (...classNames: (string | false | undefined)[]) => getStyle(clsx(classNames));
   return { colors, tw, isDark };
 }
