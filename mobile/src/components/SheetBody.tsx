@@ -89,7 +89,7 @@ export function SheetBody(props: SheetBodyProps) {
           style={[
             tw`absolute inset-x-0 bottom-0 gap-2.5 bg-card px-4.5 pt-3.5`,
             { paddingBottom },
-            isScrollable && tw`floating`,
+            isScrollable && tw`floating border-t border-line`,
           ]}
         >
           {footer}
