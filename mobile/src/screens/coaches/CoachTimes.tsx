@@ -68,7 +68,7 @@ export function CoachTimes({ onSelect, ...request }: CoachTimesProps) {
           <Section key={name} title={t(`book.dayParts.${name}`)}>
             <View style={tw`-m-1 flex-row flex-wrap`}>
               {items.map(({ start }) => (
-                <View key={start} style={tw`w-1/${columnCount} p-1`}>
+                <View key={start} style={[tw`p-1`, { width: `${100 / columnCount}%` }]}>
                   <Touchable
                     haptic
                     spokenLabel={format.time(start)}
