@@ -1,5 +1,4 @@
 import type { Page } from '@playwright/test';
-import { routes, type RouteName } from '@splitstep/shared/api/routes';
 import type { createLocalDevice } from '../../standIns/localDevice';
 
 declare global {
@@ -28,19 +27,3 @@ export const untilStored = (page: Page, ...texts: string[]) =>
     (wanted) => wanted.every((text) => localStorage.getItem('splitstep.cache')?.includes(text)),
     texts,
   );
-
-/** The next call of this route gets a 500. With `afterServer`, the server has acted on it first. */
-export async function failNext(page: Page, name: RouteName, { afterServer = false } = {}) {
-  const { method, path } = routes[name];
-  const pattern = new RegExp(`^${path.replace(/:\w+/g, '[^/]+')}$`);
-  let hasFailed = false;
-  await page.route(
-    (url) => pattern.test(url.pathname),
-    async (route) => {
-      if (hasFailed || route.request().method() !== method) return route.fallback();
-      hasFailed = true;
-      if (afterServer) await route.fetch();
-      await route.fulfill({ status: 500, headers: { 'access-control-allow-origin': '*' } });
-    },
-  );
-}
