@@ -27,9 +27,12 @@ export const listPlayerNames = (booking: Booking): string[] => [
   ...activeGuests(booking).map(({ name }) => name),
 ];
 
-/** "Today, 6:00 PM" */
-export const formatDayAndTime = (start: Instant, now: Instant, format: Format): string =>
-  `${format.day(start, now)}, ${format.time(start)}`;
+/** A title such as "Today, 6:00 PM": capitalized in every locale, with a non-breaking time. */
+export function formatDayAndTime(start: Instant, now: Instant, format: Format): string {
+  const day = format.day(start, now);
+  const time = format.time(start).replaceAll(' ', '\u00a0');
+  return `${day.charAt(0).toUpperCase()}${day.slice(1)}, ${time}`;
+}
 
 /** "Wed, Mar 3 · 6:00–7:30 PM" */
 export const formatDateAndTimeRange = ({ start, end }: TimeRange, format: Format): string =>
