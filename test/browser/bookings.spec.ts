@@ -100,6 +100,7 @@ test('the owner removes a friend', async ({ backend, openApp }) => {
   const page = await openApp(owner, { path: `/bookings/${booking.id}` });
 
   await getButton(page, 'Remove Jo Okafor').click();
+  await checkScreen(page, 'remove-guest-sheet');
   await page.getByRole('dialog').getByRole('button', { name: 'Remove' }).click();
 
   await expect(page.getByRole('heading', { name: 'Players · 1 of 4' })).toBeVisible();
@@ -131,4 +132,15 @@ test('Past lists a cancelled booking', async ({ backend, openApp }) => {
 
   await expect(getButton(page, 'Padel 1, Wednesday, March 3, 10:00 AM, Cancelled')).toBeVisible();
   await checkScreen(page, 'bookings-past');
+});
+
+test("Book again opens the cancelled booking's segment", async ({ backend, openApp }) => {
+  const member = await (await createClub(backend)).addMember();
+  const { id } = await member.book({ type: 'ballMachine', court: 'tennis-1' });
+  await member.call('cancelBooking', { id });
+  const page = await openApp(member, { path: `/bookings/${id}` });
+
+  await getButton(page, 'Book again').click();
+
+  await expect(getTab(page, 'Ball machine')).toHaveAttribute('aria-selected', 'true');
 });
