@@ -3,7 +3,7 @@ import type { LocalDate } from '@splitstep/shared/utils/clubTime';
 import clsx from 'clsx';
 import { memo, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { AccessibilityInfo, FlatList } from 'react-native';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useTheme } from '../../constants/theme';
@@ -74,7 +74,9 @@ export const DateStrip = memo(function DateStrip({ date, onChange }: DateStripPr
 
   useEffect(() => {
     const offset = Math.max(0, selectedIndex - LEADING_DAY_COUNT) * DAY_WIDTH;
-    listRef.current?.scrollToOffset({ offset });
+    void AccessibilityInfo.isReduceMotionEnabled().then((isMotionReduced) =>
+      listRef.current?.scrollToOffset({ offset, animated: !isMotionReduced }),
+    );
   }, [selectedIndex]);
 
   return (

@@ -12,8 +12,6 @@ const MAX_NARROW_NAME_LENGTH = 14;
 const PARTIAL_COLUMN = 0.5;
 const OVERSCAN_COLUMN_COUNT = 1;
 
-export type GridLayout = ReturnType<typeof computeGridLayout>;
-
 /** Long names need wider columns, or they would be truncated to the same text. */
 export function getMinColumnWidth(courts: { name: string }[], fontScale: number): number {
   const scale = Math.min(fontScale, MAX_FONT_SCALE);
