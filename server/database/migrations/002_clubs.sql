@@ -95,8 +95,9 @@ create table claims (
   expires_at timestamptz,
   foreign key (club_id, resource_id) references resources (club_id, id),
   -- A holder may overlap itself, which is how a booking moves by half an hour.
-  constraint claims_never_overlap
-    exclude using gist (resource_id with =, tstzrange(starts_at, ends_at) with &&, holder_id with <>)
+  -- With a plain holder_id column, the planner scans this whole index for a lookup by holder.
+  constraint claims_never_overlap exclude using gist
+    (resource_id with =, tstzrange(starts_at, ends_at) with &&, uuid_send(holder_id) with <>)
 );
 create index on claims (holder_id);
 create index on claims (expires_at) where expires_at is not null;

@@ -1,4 +1,3 @@
-import { isDeepStrictEqual } from 'node:util';
 import { sql } from 'kysely';
 import type { Instant } from '@splitstep/shared/utils/instant';
 import { describeTime } from '../../i18n/describeTime';
@@ -11,14 +10,7 @@ import { dismissPlayers } from './cancel';
 import { advanceQueue, lockProgram, type StoredProgram } from './queue';
 import { placesTaken } from './reads';
 import { datedSessions, spanOf, type ProgramEntry } from './schedule';
-import {
-  claimSession,
-  compareSessions,
-  listSessions,
-  removeSessions,
-  saveSession,
-  type Session,
-} from './sessions';
+import { claimSession, compareSessions, listSessions, removeSessions, saveSession, type Session } from './sessions';
 
 interface ProgramChange {
   action: 'added' | 'changed' | 'retired';

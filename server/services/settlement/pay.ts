@@ -3,7 +3,7 @@ import type { Input, Payment, Reply } from '@splitstep/shared/api/types';
 import type { PaymentGateway } from '../../ports/paymentGateway';
 import { loadClub } from '../clubs/setup';
 import type { Context, PlayerContext, UserContext } from '../core/context';
-import { describeCheckout, selectCheckouts, type StoredCheckout } from '../payments/checkouts';
+import { describeCheckout, selectCheckouts } from '../payments/checkouts';
 import { settleCharge, settleFromWallet, type Settlement } from './settle';
 import { findOwnCheckout } from './withCheckout';
 
