@@ -110,11 +110,13 @@ export function markRanges(grid: Availability, updates: ResourceRanges[]): Avail
     const row = taken[resourceId];
     if (!row) continue;
     const letter = kind ? LETTERS[kind] : FREE;
-    const isCovered = (cellStart: number) =>
-      ranges.some(([start, end]) => start < cellStart + SLOT_MS && cellStart < end);
-    taken[resourceId] = cellStarts
-      .map((cellStart, index) => (isCovered(cellStart) ? letter : row[index]))
-      .join('');
+    const cells = row.split('');
+    for (const [start, end] of ranges) {
+      cellStarts.forEach((cellStart, index) => {
+        if (start < cellStart + SLOT_MS && cellStart < end) cells[index] = letter;
+      });
+    }
+    taken[resourceId] = cells.join('');
   }
   const isSame = Object.keys(taken).every((id) => taken[id] === grid.taken[id]);
   return isSame ? grid : { ...grid, taken };

@@ -12,6 +12,7 @@ import {
   shareBill,
   sharesLeft,
 } from '@splitstep/shared/rules/shares';
+import { compileQuery, type PlayerScope } from '../../database/compileQuery';
 import { lockMember } from '../clubs/membership';
 import type { MemberContext, PlayerContext } from '../core/context';
 import { transactOnce } from '../core/idempotency';
@@ -94,24 +95,27 @@ export function takeShare(
   });
 }
 
-/** The shares that the player has paid for upcoming bookings, including declined ones. */
-export async function listPaidShares(
-  ctx: PlayerContext,
-): Promise<{ booking: Booking; amount: number }[]> {
-  const bookingIds = ctx.db
+const queryBookingsWithPaidShare = compileQuery((scope: PlayerScope) => {
+  const bookingIds = scope.db
     .selectFrom('bookingGuests')
     .select('bookingId')
-    .where('userId', '=', ctx.userId)
-    .where('clubId', '=', ctx.club.id)
-    .where('endsAt', '>', ctx.now)
+    .where('userId', '=', scope.userId)
+    .where('clubId', '=', scope.club.id)
+    .where('endsAt', '>', scope.now)
     .where('sharePaid', '=', true);
-  const bookings = await selectBookings(ctx)
+  return selectBookings(scope)
     .where('id', 'in', bookingIds)
     .where('bookings.status', '=', 'confirmed')
     .orderBy('startsAt')
     .orderBy('id')
-    .$narrowType<{ splitWays: number }>()
-    .execute();
+    .$narrowType<{ splitWays: number }>();
+});
+
+/** The shares that the player has paid for upcoming bookings, including declined ones. */
+export async function listPaidShares(
+  ctx: PlayerContext,
+): Promise<{ booking: Booking; amount: number }[]> {
+  const bookings = await queryBookingsWithPaidShare(ctx);
   return bookings.map((booking) => ({
     booking,
     amount: shareAmount(booking.price, booking.splitWays),

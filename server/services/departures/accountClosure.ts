@@ -1,5 +1,6 @@
 import type { DeletionEffect } from '@splitstep/shared/api/types';
 import { dateAt } from '@splitstep/shared/utils/clubTime';
+import { compileQuery, type UserScope } from '../../database/compileQuery';
 import { listPaidShares } from '../bookings/shares';
 import { previewUpcomingCancellations } from '../bookings/upcoming';
 import { clubAtRevision } from '../clubs/setup';
@@ -10,16 +11,19 @@ import { listEnrollments } from '../programs/withdraw';
 import { getWallet } from '../wallet/wallet';
 import { cancelCommitments } from './commitments';
 
-/** Includes clubs that the user has left, where credit and packs may remain. */
-async function listJoinedClubs(ctx: Context, userId: string): Promise<ClubSetup[]> {
-  const rows = await ctx.db
+const queryJoinedClubs = compileQuery(({ db, userId }: UserScope) =>
+  db
     .selectFrom('clubMemberships')
     .innerJoin('clubs', 'clubs.id', 'clubId')
     .select(['clubId', 'revision'])
     .where('userId', '=', userId)
     .orderBy('joinedAt')
-    .orderBy('name')
-    .execute();
+    .orderBy('name'),
+);
+
+/** Includes clubs that the user has left, where credit and packs may remain. */
+async function listJoinedClubs(ctx: Context, userId: string): Promise<ClubSetup[]> {
+  const rows = await queryJoinedClubs({ ...ctx, userId });
   const clubs: ClubSetup[] = [];
   for (const { clubId, revision } of rows) clubs.push(await clubAtRevision(ctx, clubId, revision));
   return clubs;

@@ -7,6 +7,7 @@ import {
   quoteRefund,
   refundPercent,
 } from '@splitstep/shared/rules/refund';
+import { compileQuery, type PlayerScope } from '../../database/compileQuery';
 import type { Context, MemberContext, PlayerContext } from '../core/context';
 import { transactOnce } from '../core/idempotency';
 import { tellClub } from '../core/signals';
@@ -31,14 +32,15 @@ const percentByPolicy = ({ now }: Context, { terms, startsAt }: OwnEnrollment) =
 const quoteByPolicy = async (ctx: PlayerContext, own: OwnEnrollment) =>
   quoteRefund(await paymentsOf(ctx, own), percentByPolicy(ctx, own));
 
+const queryCurrentEnrollments = compileQuery((scope: PlayerScope) =>
+  selectOwnEnrollments(scope).where('endsAt', '>', scope.now).orderBy('programId'),
+);
+
 /** The player's places, holds, offers and waits, each with what withdrawing now gives back. */
 export async function listEnrollments(ctx: PlayerContext) {
-  const all = await selectOwnEnrollments(ctx)
-    .where('endsAt', '>', ctx.now)
-    .orderBy('programId')
-    .execute();
+  const enrollments = await queryCurrentEnrollments(ctx);
   const listed = [];
-  for (const own of all.filter(isActive)) {
+  for (const own of enrollments.filter(isActive)) {
     const { id, programId, title, status } = own;
     listed.push({ id, programId, title, status, refund: await quoteByPolicy(ctx, own) });
   }
