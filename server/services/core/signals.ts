@@ -1,7 +1,6 @@
 import { sql } from 'kysely';
 import type { LiveEvent, SlotChange, Topic } from '@splitstep/shared/api/types';
 import { inBatches } from '@splitstep/shared/utils/batches';
-import type { Database } from '../../database/connection';
 
 export const SIGNAL_CHANNEL = 'splitstep';
 
@@ -73,8 +72,5 @@ function toPayloads(signals: Signal[]): string[] {
   return payloads.map((payload) => JSON.stringify(payload));
 }
 
-export async function sendSignals(db: Database, signals: Signal[]): Promise<void> {
-  if (signals.length === 0) return;
-  await sql`select pg_notify(${SIGNAL_CHANNEL}, payload)
-    from unnest(${toPayloads(signals)}::text[]) as payload`.execute(db);
-}
+export const buildNotifyStatements = (signals: Signal[]) =>
+  toPayloads(signals).map((payload) => sql`notify ${sql.id(SIGNAL_CHANNEL)}, ${sql.lit(payload)}`);
