@@ -10,7 +10,14 @@ import { dismissPlayers } from './cancel';
 import { advanceQueue, lockProgram, type StoredProgram } from './queue';
 import { placesTaken } from './reads';
 import { datedSessions, spanOf, type ProgramEntry } from './schedule';
-import { claimSession, compareSessions, listSessions, removeSessions, saveSession, type Session } from './sessions';
+import {
+  claimSession,
+  compareSessions,
+  listSessions,
+  removeSessions,
+  saveSession,
+  type Session,
+} from './sessions';
 
 interface ProgramChange {
   action: 'added' | 'changed' | 'retired';
